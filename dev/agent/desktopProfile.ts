@@ -1,0 +1,98 @@
+import { buildScript, type MachineProfile } from './profile';
+
+export function buildDesktopProfile(): MachineProfile {
+  return {
+    info: {
+      name: 'Studio',
+      kind: 'desktop',
+      chip: 'apple',
+      coreCount: 12,
+      osName: 'macOS 26.1',
+      timeZone: 'Europe/Berlin',
+      agentVersion: '1.0.0',
+      addresses: {
+        wanIp: '203.0.113.24',
+        wanIpv6: null,
+        wanIsPrivate: false,
+        lanIp: '192.168.1.20',
+        lanPrefixLength: 24,
+        localName: 'Studio.local',
+      },
+      vncAvailable: true,
+      helperInstalled: false,
+      photosEnabled: true,
+      exampleIds: [],
+    },
+    readings: {
+      cpuPct: 30,
+      tempLevel: 'fair',
+      tempC: 64,
+      powerW: null,
+      memUsedGb: 19.8,
+      memTotalGb: 32,
+      swapUsedGb: 0.4,
+      memPressure: 'normal',
+      topApps: [
+        { name: 'Final Cut Pro', memMb: 6349 },
+        { name: 'Safari', memMb: 3174 },
+        { name: 'Docker', memMb: 2458 },
+        { name: 'Music', memMb: 612 },
+      ],
+      topCpuApps: [
+        { name: 'Final Cut Pro', cpuPct: 17.2 },
+        { name: 'Docker', cpuPct: 5.1 },
+        { name: 'Safari', cpuPct: 2.8 },
+        { name: 'WindowServer', cpuPct: 1.4 },
+      ],
+      storageFreeGb: 289,
+      storageTotalGb: 994,
+      volumes: [
+        { name: 'Macintosh HD', freeGb: 289, totalGb: 994 },
+        { name: 'Backup', freeGb: 1420, totalGb: 4000 },
+      ],
+      diskReadMBs: 18,
+      diskWriteMBs: 6,
+      netUpKbps: 1800,
+      netDownKbps: 24100,
+      gpuPct: 12,
+      uptimeSec: (12 * 24 + 4) * 3600,
+      battery: null,
+      usbc: null,
+    },
+    scripts: [
+      buildScript({
+        name: 'Back up projects',
+        settings: { trigger: 'time', timeOfDay: '02:30', weekdays: [1, 2, 3, 4, 5] },
+        durationMs: 2500,
+        outputLines: [
+          'Checking backup volume… mounted',
+          'Scanning ~/Projects',
+          '  18,204 files, 41.7 GB',
+          'Copying 312 changed files',
+          '  site/assets/hero.mov',
+          '  site/index.html',
+          '  notes/january.md',
+          'Removed 2 old snapshots',
+          'Backup complete',
+        ],
+      }),
+      buildScript({
+        name: 'Update DNS record',
+        settings: { trigger: 'ip_changed' },
+        outputLines: ['Updating studio.example.com', 'Record updated'],
+      }),
+      buildScript({
+        name: 'Morning radio',
+        kind: 'applescript',
+        settings: { trigger: 'wake' },
+        exitCode: 1,
+        outputLines: ['execution error: Not authorized to send Apple events to Music. (-1743)'],
+      }),
+      buildScript({
+        name: 'Tidy Downloads',
+        kind: 'shortcut',
+        settings: { enabled: false, trigger: 'time', timeOfDay: '18:00', weekdays: [0] },
+      }),
+    ],
+  };
+}
