@@ -1,0 +1,2 @@
+set volume with output muted
+return "The sound is off."

@@ -1,0 +1,5 @@
+#!/bin/sh
+set -eu
+
+pmset displaysleepnow
+echo "The display is asleep."

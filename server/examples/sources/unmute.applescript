@@ -1,0 +1,2 @@
+set volume without output muted
+return "The sound is on."
