@@ -1,0 +1,102 @@
+// Package statefile reads and writes the agent's state as versioned JSON files that are private to
+// the user and replaced atomically.
+package statefile
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+
+	"github.com/google/renameio/v2"
+)
+
+const (
+	// FileMode and DirectoryMode grant access to the owner alone.
+	FileMode      fs.FileMode = 0o600
+	DirectoryMode fs.FileMode = 0o700
+)
+
+var (
+	// ErrDamaged marks a file that cannot be decoded. The caller continues with its defaults.
+	ErrDamaged = errors.New("state file is damaged")
+	// ErrNewerVersion marks a file from a later release. The caller must not overwrite it.
+	ErrNewerVersion = errors.New("state file was written by a newer Hostdeck agent")
+)
+
+type envelope[T any] struct {
+	Version int `json:"version"`
+	Data    T   `json:"data"`
+}
+
+// Load decodes the file at path over *value, so a field that the file lacks keeps its default.
+// An absent file is no error. An absent or damaged file leaves *value unchanged.
+func Load[T any](path string, version int, value *T) error {
+	content, err := os.ReadFile(path)
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+
+	var stored envelope[json.RawMessage]
+	if err := json.Unmarshal(content, &stored); err != nil {
+		return fmt.Errorf("%w: %s: %w", ErrDamaged, path, err)
+	}
+	if stored.Version > version {
+		return fmt.Errorf("%w: %s has version %d, expected at most %d", ErrNewerVersion, path, stored.Version, version)
+	}
+	// A failed Unmarshal leaves a partial result, so the first pass decodes into a scratch value.
+	if err := json.Unmarshal(stored.Data, new(T)); err != nil {
+		return fmt.Errorf("%w: %s: %w", ErrDamaged, path, err)
+	}
+	return json.Unmarshal(stored.Data, value)
+}
+
+// Save replaces the file at path and flushes it to disk. On an error, such as a full disk, the
+// previous content stays.
+func Save[T any](path string, version int, value T) error {
+	content, err := json.MarshalIndent(envelope[T]{Version: version, Data: value}, "", "  ")
+	if err != nil {
+		return err
+	}
+	return WriteFile(path, append(content, '\n'))
+}
+
+// WriteFile is Save for content that is not JSON.
+func WriteFile(path string, content []byte) error {
+	err := renameio.WriteFile(path, content, FileMode,
+		renameio.WithTempDir(filepath.Dir(path)), renameio.WithStaticPermissions(FileMode))
+	if err != nil {
+		return fmt.Errorf("save %s: %w", filepath.Base(path), err)
+	}
+	return nil
+}
+
+// SaveUnflushed is Save without the flush, which takes tens of milliseconds on macOS. The content
+// survives a crash of the agent, and a power failure only after Flush. Calls for one path must not
+// be concurrent.
+func SaveUnflushed[T any](path string, version int, value T) error {
+	content, err := json.Marshal(envelope[T]{Version: version, Data: value})
+	if err != nil {
+		return err
+	}
+	temporaryPath := path + ".tmp"
+	if err := os.WriteFile(temporaryPath, content, FileMode); err != nil {
+		_ = os.Remove(temporaryPath)
+		return err
+	}
+	return os.Rename(temporaryPath, path)
+}
+
+// Flush writes the file at path to disk.
+func Flush(path string) error {
+	file, err := os.OpenFile(path, os.O_WRONLY, FileMode)
+	if err != nil {
+		return err
+	}
+	return errors.Join(file.Sync(), file.Close())
+}
