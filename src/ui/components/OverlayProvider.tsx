@@ -1,0 +1,72 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Platform } from '../../platform/types';
+import { ConfirmDialog } from './ConfirmDialog';
+import { FeedbackContext, type Confirmation, type Feedback } from './feedback';
+import { SheetRegistryContext } from './sheetContext';
+import { Toast, type ToastContent } from './Toast';
+
+interface OpenDialog {
+  confirmation: Confirmation;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+interface Props {
+  haptics: Platform['haptics'];
+  children: ReactNode;
+}
+
+const TOAST_HAPTICS = { success: 'success', error: 'error', info: 'tap' } as const;
+
+/** Draws sheets, the confirmation dialog and the toast above `children`. */
+export function OverlayProvider({ haptics, children }: Props) {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [sheetCount, setSheetCount] = useState(0);
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      playTap: () => haptics.tap(),
+      showToast: (message, tone = 'success') => {
+        haptics[TOAST_HAPTICS[tone]]();
+        setToast({ message, tone });
+      },
+      confirm: (confirmation) => new Promise((resolve) => setDialog({ confirmation, resolve })),
+    }),
+    [haptics],
+  );
+  const hideToast = useCallback(() => setToast(null), []);
+  const registerSheet = useCallback(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, []);
+
+  return (
+    <FeedbackContext value={feedback}>
+      <SheetRegistryContext value={registerSheet}>
+        <View style={styles.layer}>
+          <PortalProvider>
+            <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.layer}>
+              {children}
+            </View>
+          </PortalProvider>
+        </View>
+      </SheetRegistryContext>
+      {toast && <Toast toast={toast} onHide={hideToast} />}
+      {dialog && (
+        <ConfirmDialog
+          confirmation={dialog.confirmation}
+          onAnswer={(isConfirmed) => {
+            setDialog(null);
+            dialog.resolve(isConfirmed);
+          }}
+        />
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});

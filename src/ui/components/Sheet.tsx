@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { animationDurationMs, colors, radius, screenMargin, space } from '../theme';
+import { useFeedback } from './feedback';
+import { SheetContext, SheetRegistryContext } from './sheetContext';
+import { SheetBackdrop, SheetFooter, SheetHeader } from './SheetParts';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** While true, closing asks first and dragging down does not close. */
+  hasUnsavedChanges?: boolean;
+  footer?: ReactNode;
+  /** Rendered at the OverlayProvider, so contexts between it and the sheet are not visible. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, hasUnsavedChanges, footer, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const { confirm } = useFeedback();
+  const registerSheet = use(SheetRegistryContext);
+
+  async function closeIfConfirmed() {
+    const isDiscarded = await confirm({
+      title: 'Discard changes?',
+      message: 'Your changes have not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    });
+    if (isDiscarded) onClose();
+  }
+
+  function requestClose() {
+    if (hasUnsavedChanges) void closeIfConfirmed();
+    else onClose();
+  }
+
+  useEffect(() => registerSheet?.(), [registerSheet]);
+  useAndroidBackButton(requestClose);
+
+  return (
+    <Portal>
+      <SheetContext value={{ title, subtitle, footer, requestClose }}>
+        <Animated.View
+          exiting={FadeOut.duration(animationDurationMs)}
+          onAccessibilityEscape={requestClose}
+          style={StyleSheet.absoluteFill}
+        >
+          <BottomSheet
+            // The default groups all children into one element for screen readers.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={insets.top + space.lg}
+            enablePanDownToClose={!hasUnsavedChanges}
+            enableBlurKeyboardOnGesture
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            handleComponent={SheetHeader}
+            footerComponent={footer ? SheetFooter : undefined}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={null}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={Boolean(footer)}
+              keyboardShouldPersistTaps="handled"
+              indicatorStyle="white"
+              contentContainerStyle={{
+                ...styles.content,
+                paddingBottom: footer ? space.xs : Math.max(insets.bottom, screenMargin),
+              }}
+            >
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Animated.View>
+      </SheetContext>
+    </Portal>
+  );
+}
+
+function useAndroidBackButton(onPress: () => void) {
+  const handleBackPress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: space.md, paddingHorizontal: screenMargin, paddingTop: space.xs },
+});

@@ -1,0 +1,90 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { colors, maxControlFontScale, radius, space, touchTarget } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends MaterialTopTabBarProps {
+  /** Unread counts by route name. */
+  badges?: Partial<Record<string, number>>;
+}
+
+const MAX_BADGE_COUNT = 99;
+
+export function TopTabBar({ state, descriptors, navigation, position, badges }: Props) {
+  const [barWidth, setBarWidth] = useState(0);
+  const tabWidth = barWidth / state.routes.length;
+  const translateX = position.interpolate({ inputRange: [0, 1], outputRange: [0, tabWidth] });
+
+  return (
+    <View
+      role="tablist"
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+      style={styles.bar}
+    >
+      {state.routes.map((route, index) => {
+        const label = descriptors[route.key]?.options.title ?? route.name;
+        const badgeCount = badges?.[route.name] ?? 0;
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name, route.params)}
+            style={styles.tab}
+          >
+            <Text
+              weight="semibold"
+              color={isSelected ? 'accent' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxControlFontScale}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            {badgeCount > 0 && (
+              <View style={styles.badge}>
+                <Text variant="micro" weight="bold" color="textOnAccent" maxFontSizeMultiplier={1}>
+                  {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+                </Text>
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+      <Animated.View style={[styles.indicator, { width: tabWidth, transform: [{ translateX }] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  tab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: touchTarget,
+  },
+  label: { flexShrink: 1, fontSize: 14 },
+  badge: {
+    alignItems: 'center',
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  indicator: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    height: 3,
+    backgroundColor: colors.accent,
+  },
+});

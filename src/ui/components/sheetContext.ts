@@ -1,0 +1,14 @@
+import { createContext, type ReactNode } from 'react';
+
+export interface SheetFrame {
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  requestClose: () => void;
+}
+
+/** Null outside a sheet. */
+export const SheetContext = createContext<SheetFrame | null>(null);
+
+/** Registers an open sheet with the OverlayProvider and returns the function that unregisters it. */
+export const SheetRegistryContext = createContext<(() => () => void) | null>(null);
