@@ -21,9 +21,10 @@ type Script struct {
 	Kind protocol.ScriptKind `json:"kind"`
 	// FileName is the base name of the content.
 	FileName string `json:"fileName"`
-	// SourcePath is the file that was imported. It is empty for a shortcut and for an example.
-	SourcePath string  `json:"sourcePath"`
-	ExampleID  *string `json:"exampleId"`
+	// One of SourcePath, ShortcutName and ExampleID says where the script came from.
+	SourcePath   string  `json:"sourcePath"`
+	ShortcutName string  `json:"shortcutName"`
+	ExampleID    *string `json:"exampleId"`
 
 	Settings protocol.ScriptSettings `json:"settings"`
 	// AppliedRevision is the server's revision of Settings, or 0 if the server has sent none.

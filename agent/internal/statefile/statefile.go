@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"syscall"
 
 	"github.com/google/renameio/v2"
 )
@@ -24,6 +25,8 @@ var (
 	ErrDamaged = errors.New("state file is damaged")
 	// ErrNewerVersion marks a file from a later release. The caller must not overwrite it.
 	ErrNewerVersion = errors.New("state file was written by a newer Hostdeck agent")
+	// ErrDiskFull marks a write that failed for lack of space.
+	ErrDiskFull = errors.New("the computer's disk is full; free some space and try again")
 )
 
 type envelope[T any] struct {
@@ -70,10 +73,15 @@ func Save[T any](path string, version int, value T) error {
 func WriteFile(path string, content []byte) error {
 	err := renameio.WriteFile(path, content, FileMode,
 		renameio.WithTempDir(filepath.Dir(path)), renameio.WithStaticPermissions(FileMode))
-	if err != nil {
-		return fmt.Errorf("save %s: %w", filepath.Base(path), err)
+	return ExplainWriteError(err)
+}
+
+// ExplainWriteError replaces the error of a full disk with ErrDiskFull, and returns others unchanged.
+func ExplainWriteError(err error) error {
+	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {
+		return ErrDiskFull
 	}
-	return nil
+	return err
 }
 
 // SaveUnflushed is Save without the flush, which takes tens of milliseconds on macOS. The content
@@ -87,9 +95,9 @@ func SaveUnflushed[T any](path string, version int, value T) error {
 	temporaryPath := path + ".tmp"
 	if err := os.WriteFile(temporaryPath, content, FileMode); err != nil {
 		_ = os.Remove(temporaryPath)
-		return err
+		return ExplainWriteError(err)
 	}
-	return os.Rename(temporaryPath, path)
+	return ExplainWriteError(os.Rename(temporaryPath, path))
 }
 
 // Flush writes the file at path to disk.

@@ -1,0 +1,3 @@
+package runner
+
+const defaultShell = "/bin/bash"
