@@ -9,7 +9,6 @@ import (
 	"net"
 	"net/http"
 	"net/netip"
-	"net/url"
 	"strings"
 	"time"
 
@@ -43,15 +42,13 @@ type familyClient struct {
 }
 
 type wanResolver struct {
-	addressURL string
 	ipv4, ipv6 familyClient
 }
 
-func newWANResolver(serverURL string) wanResolver {
+func newWANResolver() wanResolver {
 	return wanResolver{
-		addressURL: strings.TrimSuffix(serverURL, "/") + "/address",
-		ipv4:       newFamilyClient("tcp4", netip.Addr.Is4),
-		ipv6:       newFamilyClient("tcp6", netip.Addr.Is6),
+		ipv4: newFamilyClient("tcp4", netip.Addr.Is4),
+		ipv6: newFamilyClient("tcp6", netip.Addr.Is6),
 	}
 }
 
@@ -68,13 +65,16 @@ func newFamilyClient(network string, isFamily func(netip.Addr) bool) familyClien
 	return familyClient{client: &http.Client{Transport: transport, Timeout: lookupTimeout}, isFamily: isFamily}
 }
 
-// lookUp asks the server over each family. If the server sees a private address, it asks
-// echoURL over each family that still has no public address.
-func (r wanResolver) lookUp(ctx context.Context, echoURL string) wanLookup {
+// lookUp asks the server over each family. If the server sees a private address or serverURL
+// is empty, it asks echoURL over each family that still has no public address.
+func (r wanResolver) lookUp(ctx context.Context, serverURL, echoURL string) wanLookup {
 	var lookup wanLookup
 	results := map[*familyLookup]familyClient{&lookup.ipv4: r.ipv4, &lookup.ipv6: r.ipv6}
 	for result, family := range results {
-		address, isPublic, err := family.askServer(ctx, r.addressURL)
+		if serverURL == "" {
+			break
+		}
+		address, isPublic, err := family.askServer(ctx, strings.TrimSuffix(serverURL, "/")+"/address")
 		if err != nil {
 			slog.Debug("WAN look-up failed", "error", err)
 			continue
@@ -88,7 +88,7 @@ func (r wanResolver) lookUp(ctx context.Context, echoURL string) wanLookup {
 			result.public = address
 		}
 	}
-	if !lookup.isSeenAsPrivate || echoURL == "" {
+	if echoURL == "" || (serverURL != "" && !lookup.isSeenAsPrivate) {
 		return lookup
 	}
 	for result, family := range results {
@@ -141,13 +141,4 @@ func (c familyClient) fetchBody(ctx context.Context, target string) ([]byte, err
 		return nil, fmt.Errorf("GET %s: status %d", request.URL.Redacted(), response.StatusCode)
 	}
 	return io.ReadAll(io.LimitReader(response.Body, maximumAnswerBytes))
-}
-
-// ValidateEchoURL returns an error unless echoURL is an absolute HTTP or HTTPS URL.
-func ValidateEchoURL(echoURL string) error {
-	parsed, err := url.Parse(echoURL)
-	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Hostname() == "" {
-		return fmt.Errorf("echo URL %q must start with https:// or http:// and name a host", echoURL)
-	}
-	return nil
 }

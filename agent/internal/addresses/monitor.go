@@ -29,8 +29,9 @@ type State struct {
 
 // Options configures a Monitor.
 type Options struct {
-	Clock     clockwork.Clock
-	ServerURL string
+	Clock clockwork.Clock
+	// GetServerURL returns "" while the agent must not contact a server.
+	GetServerURL func() string
 	// GetEchoURL returns the owner's address echo service, or "" for none.
 	GetEchoURL func() string
 	// Initial supplies the WAN addresses until a look-up succeeds.
@@ -60,7 +61,7 @@ func NewMonitor(options Options) *Monitor {
 func newMonitor(options Options, listInterfaces func() ([]interfaceAddress, error)) *Monitor {
 	monitor := &Monitor{
 		options:          options,
-		wan:              newWANResolver(options.ServerURL),
+		wan:              newWANResolver(),
 		listInterfaces:   listInterfaces,
 		refreshRequested: make(chan struct{}, 1),
 		state:            State{Addresses: options.Initial},
@@ -113,7 +114,7 @@ func (m *Monitor) checkState(ctx context.Context, isLookupDue bool) {
 	// A new LAN address usually means a new network.
 	if isLookupDue || !reflect.DeepEqual(state.Addresses, previous.Addresses) {
 		state.Addresses.LocalName = readLocalName(ctx)
-		applyLookup(&state.Addresses, m.wan.lookUp(ctx, m.options.GetEchoURL()), hasIPv6)
+		applyLookup(&state.Addresses, m.wan.lookUp(ctx, m.options.GetServerURL(), m.options.GetEchoURL()), hasIPv6)
 	}
 	if ctx.Err() != nil || reflect.DeepEqual(state, previous) {
 		return

@@ -28,7 +28,10 @@ func applyLookup(addresses *protocol.Addresses, lookup wanLookup, hasIPv6 bool) 
 	}
 
 	if lookup.isServerReached {
-		addresses.WanIsPrivate = lookup.isSeenAsPrivate && addresses.WanIP == nil && addresses.WanIpv6 == nil
+		addresses.WanIsPrivate = lookup.isSeenAsPrivate
+	}
+	if addresses.WanIP != nil || addresses.WanIpv6 != nil {
+		addresses.WanIsPrivate = false
 	}
 }
 
