@@ -1,0 +1,113 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient } from '../api/createApiClient';
+import { signOut, type Session as SessionResponse, type User } from '../api/generated';
+import type { Client } from '../api/generated/client';
+import type { Platform } from '../platform/types';
+import { AccountCache, deleteCaches } from '../storage/AccountCache';
+import {
+  loadCredentials,
+  removeCredentials,
+  saveCredentials,
+  type Credentials,
+} from '../storage/credentials';
+import { loadServerAddress, saveServerAddress } from '../storage/preferences';
+import type { Dependencies } from './dependencies';
+import { Session } from './session';
+
+export type RuntimeState =
+  | { status: 'starting' }
+  | { status: 'failed' }
+  | { status: 'signedOut'; serverAddress: string; hasSessionExpired: boolean }
+  | { status: 'signedIn'; session: Session };
+
+/** Owns the dependencies and moves the app between signed out and signed in. */
+export class Runtime {
+  readonly store = createStore<RuntimeState>(() => ({ status: 'starting' }));
+  readonly platform: Platform;
+  readonly appVersion: string;
+  private cache: AccountCache | undefined;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.platform = dependencies.platform;
+    this.appVersion = dependencies.appVersion;
+  }
+
+  /** Restores the stored session without using the network. */
+  readonly start = async (): Promise<void> => {
+    const { secureStorage, plainStorage, defaultServerAddress } = this.dependencies;
+    try {
+      const credentials = await loadCredentials(secureStorage);
+      if (credentials) return await this.openSession(credentials);
+      await deleteCaches(plainStorage);
+      const serverAddress = (await loadServerAddress(plainStorage)) ?? defaultServerAddress;
+      this.setState({ status: 'signedOut', serverAddress, hasSessionExpired: false });
+    } catch {
+      this.setState({ status: 'failed' });
+    }
+  };
+
+  /** Recovers from a start that keeps failing on unreadable credentials. */
+  readonly resetAndStart = async (): Promise<void> => {
+    await Promise.allSettled([removeCredentials(this.dependencies.secureStorage)]);
+    await this.start();
+  };
+
+  /** Revokes the session on the server, if it is reachable, without waiting for its answer. */
+  readonly signOut = async (): Promise<void> => {
+    const state = this.store.getState();
+    if (state.status !== 'signedIn') return;
+    void Promise.allSettled([signOut({ client: state.session.client })]);
+    await this.endSession();
+  };
+
+  /** Deletes the account's data from this phone and returns to Sign-in. */
+  readonly endSession = async (): Promise<void> => {
+    const state = this.store.getState();
+    if (state.status === 'signedIn') await this.closeSession(state.session, false);
+  };
+
+  /** A client without a token, for the routes that start a session. */
+  createPublicClient(serverAddress: string): Client {
+    return createApiClient({ serverAddress, transport: this.dependencies.transport });
+  }
+
+  async beginSession(serverAddress: string, { token, user }: SessionResponse): Promise<void> {
+    const credentials = { serverAddress, token, userId: user.id };
+    await saveServerAddress(this.dependencies.plainStorage, serverAddress);
+    await saveCredentials(this.dependencies.secureStorage, credentials);
+    await this.openSession(credentials, user);
+  }
+
+  private async openSession(credentials: Credentials, user?: User): Promise<void> {
+    const cache = await AccountCache.open(this.dependencies.plainStorage, credentials);
+    const session: Session = new Session({
+      dependencies: this.dependencies,
+      credentials,
+      cache,
+      onUnauthorized: () => void this.closeSession(session, true),
+    });
+    if (user) session.setUser(user);
+    this.cache = cache;
+    this.setState({ status: 'signedIn', session });
+  }
+
+  private async closeSession(session: Session, hasSessionExpired: boolean): Promise<void> {
+    const state = this.store.getState();
+    // A late 401 of an earlier session must not end the current one.
+    if (state.status !== 'signedIn' || state.session !== session) return;
+    session.stop();
+    this.cache?.close();
+    this.setState({ status: 'signedOut', serverAddress: session.serverAddress, hasSessionExpired });
+    await Promise.allSettled([
+      removeCredentials(this.dependencies.secureStorage),
+      deleteCaches(this.dependencies.plainStorage),
+      this.platform.imageCache.clear(),
+      this.platform.push.unregister(),
+    ]);
+  }
+
+  private setState(state: RuntimeState): void {
+    this.store.setState(state, true);
+  }
+}

@@ -1,0 +1,35 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+
+import { useMachineValue } from '../../app/hooks/useMachine';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { TopTabBar } from '../components/TopTabBar';
+import { MachineHeader } from '../screens/machine/MachineHeader';
+import { MissingMachine } from '../screens/machine/MissingMachine';
+import type { MachineTabParams, StackScreenProps } from './routes';
+
+const Tab = createMaterialTopTabNavigator<MachineTabParams>();
+
+export function MachineTabs({ route }: StackScreenProps<'Machine'>) {
+  const { machineId } = route.params;
+  const isListed = useMachineValue(machineId, () => true);
+  if (!isListed) return <MissingMachine />;
+
+  const params = { machineId };
+  return (
+    <>
+      <MachineHeader machineId={machineId} />
+      <Tab.Navigator
+        screenOptions={{ lazy: true }}
+        backBehavior="none"
+        tabBar={(props) => (
+          <>
+            <TopTabBar {...props} />
+            <OfflineBanner />
+          </>
+        )}
+      >
+        {/* <Tab.Screen name="Dashboard" component={DashboardScreen} initialParams={params} /> */}
+      </Tab.Navigator>
+    </>
+  );
+}

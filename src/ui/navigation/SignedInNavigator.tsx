@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { usePlatform } from '../../app/hooks/useRuntime';
+import { useSession } from '../../app/hooks/useSession';
+import { OverlayProvider } from '../components/OverlayProvider';
+import { JoinScreen } from '../screens/pairing/JoinScreen';
+import { PairScreen } from '../screens/pairing/PairScreen';
+import { navigationTheme } from '../theme';
+import { HomeTabs } from './HomeTabs';
+import { MachineRouteTracker } from './MachineRouteTracker';
+import { MachineTabs } from './MachineTabs';
+import { navigationRef } from './navigationRef';
+import { readingScreens } from './readingScreens';
+import { scriptScreens } from './scriptScreens';
+import { Stack } from './Stack';
+
+export function SignedInNavigator() {
+  const { haptics } = usePlatform();
+  const session = useSession();
+
+  // As an effect, this sends the first request only after the cached data has been rendered.
+  useEffect(() => {
+    session.start();
+    return () => session.stop();
+  }, [session]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <OverlayProvider haptics={haptics}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Pair" component={PairScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen name="Machine" component={MachineTabs} />
+          {scriptScreens}
+          {readingScreens}
+        </Stack.Navigator>
+        <MachineRouteTracker />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
