@@ -2,16 +2,15 @@ package schedule
 
 import (
 	"fmt"
-	"regexp"
+	"io/fs"
 	"sync"
 	"time"
 	_ "time/tzdata" // The fallback for hosts without a zoneinfo database.
+	"unicode"
 )
 
 // maxZoneOffset exceeds the UTC offset of every zone.
 const maxZoneOffset = day
-
-var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 // locationsByName caches LoadLocation, because time.LoadLocation reads and parses a file per call.
 var locationsByName sync.Map
@@ -22,8 +21,9 @@ func LoadLocation(name string) (*time.Location, error) {
 	if cached, ok := locationsByName.Load(name); ok {
 		return cached.(*time.Location), nil
 	}
-	// A file system resolves countless spellings of one path, and each would take a cache entry.
-	if name == "Local" || !zoneNamePattern.MatchString(name) {
+	// ValidPath rejects spellings such as "Europe//Berlin", each of which would take a cache entry.
+	// The lower-case entries of a host's database, such as "localtime", are not IANA zones.
+	if name == "Local" || !fs.ValidPath(name) || !unicode.IsUpper(rune(name[0])) {
 		return nil, fmt.Errorf("time zone %q is not an IANA name", name)
 	}
 	location, err := time.LoadLocation(name)

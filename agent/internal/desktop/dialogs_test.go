@@ -1,0 +1,110 @@
+package desktop
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"hostdeck/agent/internal/oscommand/oscommandtest"
+)
+
+const awkwardText = `-e "quoted" \ & 日本語`
+
+func listScriptArguments(call []string) []string {
+	return call[slices.Index(call, "--")+1:]
+}
+
+func TestShowNotificationArguments(t *testing.T) {
+	path := oscommandtest.NewPath(t)
+	path.Install("osascript", "")
+
+	require.NoError(t, ShowNotification(t.Context(), awkwardText, "Body"))
+
+	require.Equal(t, [][]string{{
+		"-e", "on run argv", "-e", "display notification (item 2 of argv) with title (item 1 of argv)", "-e", "end run",
+		"--", awkwardText, "Body",
+	}}, path.ListCalls("osascript"))
+}
+
+func TestDialogsPassTextOnlyAsArguments(t *testing.T) {
+	path := oscommandtest.NewPath(t)
+	path.Install("osascript", "")
+	getError := func(_ string, err error) error { return err }
+
+	require.NoError(t, ShowMessage(t.Context(), awkwardText, "Message"))
+	require.NoError(t, AskConfirmation(t.Context(), awkwardText, "Message", "Run"))
+	require.NoError(t, getError(AskText(t.Context(), awkwardText, "Initial")))
+	require.NoError(t, getError(AskChoice(t.Context(), awkwardText, []string{"One", "Two"})))
+	require.NoError(t, getError(ChooseFile(t.Context(), awkwardText)))
+	require.NoError(t, getError(ChooseDirectory(t.Context(), awkwardText)))
+
+	var arguments [][]string
+	for _, call := range path.ListCalls("osascript") {
+		arguments = append(arguments, listScriptArguments(call))
+	}
+	require.Equal(t, [][]string{
+		{awkwardText, "Message"}, {awkwardText, "Message", "Run"}, {awkwardText, "Initial"}, {awkwardText, "One", "Two"},
+		{awkwardText}, {awkwardText},
+	}, arguments)
+}
+
+func TestChooseFileDropsTheSlashAfterABundle(t *testing.T) {
+	oscommandtest.NewPath(t).InstallOutput("osascript", "/Users/ada/Tidy up.workflow/\n")
+
+	path, err := ChooseFile(t.Context(), "Choose")
+
+	require.NoError(t, err)
+	require.Equal(t, "/Users/ada/Tidy up.workflow", path)
+}
+
+func TestCancelIsErrCancelled(t *testing.T) {
+	oscommandtest.NewPath(t).Install("osascript", `echo "12:60: execution error: User canceled. (-128)" >&2; exit 1`)
+
+	require.ErrorIs(t, AskConfirmation(t.Context(), "Title", "Message", "Run"), ErrCancelled)
+}
+
+func TestAnotherDialogFailureKeepsItsMessage(t *testing.T) {
+	oscommandtest.NewPath(t).Install("osascript", `echo "execution error: No user interaction allowed. (-1713)" >&2; exit 1`)
+
+	require.ErrorContains(t, ShowMessage(t.Context(), "Title", "Message"), "No user interaction allowed")
+}
+
+func TestHideOtherApps(t *testing.T) {
+	// The second display is left of the first. Process 10 owns the menu bar.
+	const displaysAndWindows = `"displays": [
+		{"x": 0, "y": 0, "width": 1440, "height": 900}, {"x": -1920, "y": -180, "width": 1920, "height": 1080},
+		{"x": 1440, "y": 0, "width": 800, "height": 600}
+	], "windows": [
+		{"processId": 10, "layer": 24, "x": 0, "y": 0, "width": 1440, "height": 24},
+		{"processId": 11, "layer": 0, "x": 100, "y": 100, "width": 600, "height": 400},
+		{"processId": 21, "layer": 0, "x": -1000, "y": 0, "width": 600, "height": 400},
+		{"processId": 12, "layer": 0, "x": 200, "y": 200, "width": 600, "height": 400},
+		{"processId": 22, "layer": 0, "x": -500, "y": 0, "width": 600, "height": 400},
+		{"processId": 11, "layer": 0, "x": 300, "y": 300, "width": 600, "height": 400},
+		{"processId": 13, "layer": 0, "x": 0, "y": 30, "width": 600, "height": 400}
+	]`
+	tests := []struct {
+		name, pointer string
+		expectedCalls [][]string
+	}{
+		{"on the first display's menu bar", `{"x": 700, "y": 0}`, [][]string{{}, {"12", "13"}}},
+		{"on the second display", `{"x": -900, "y": -100}`, [][]string{{}, {"22"}}},
+		{"on a display without windows", `{"x": 2000, "y": 100}`, [][]string{{}}},
+	}
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			path := oscommandtest.NewPath(t)
+			path.InstallOutput("osascript", `{"pointer": `+test.pointer+", "+displaysAndWindows+"}\n")
+
+			require.NoError(t, HideOtherApps(t.Context()))
+
+			var calls [][]string
+			for _, call := range path.ListCalls("osascript") {
+				require.Equal(t, []string{"-l", "JavaScript"}, call[:2])
+				calls = append(calls, listScriptArguments(call))
+			}
+			require.Equal(t, test.expectedCalls, calls)
+		})
+	}
+}
