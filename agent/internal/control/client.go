@@ -51,6 +51,14 @@ func (c *Client) Unpair(ctx context.Context, force bool) error {
 	return err
 }
 
+func (c *Client) Shutdown(ctx context.Context) error {
+	_, err := call[empty, empty](ctx, c, methodShutdown, empty{}, nil)
+	if errors.Is(err, ErrDaemonStopped) {
+		return nil
+	}
+	return err
+}
+
 func (c *Client) ImportScript(ctx context.Context, request scripts.ImportRequest) (scripts.ImportResult, error) {
 	return call[scripts.ImportResult, empty](ctx, c, methodImportScript, request, nil)
 }

@@ -109,6 +109,8 @@ func dispatch(ctx context.Context, service Service, received request, sendProgre
 		return invoke(ctx, received, service.UpdateSettings)
 	case methodUnpair:
 		return invoke(ctx, received, withEmptyResult(service.Unpair))
+	case methodShutdown:
+		return empty{}, service.Shutdown(ctx)
 	case methodImportScript:
 		return invoke(ctx, received, service.ImportScript)
 	case methodRemoveScript:

@@ -72,6 +72,8 @@ type Service interface {
 	// Unpair deletes the machine on the server and forgets the credential. With force it forgets
 	// the credential even if the server cannot be reached.
 	Unpair(ctx context.Context, force bool) error
+	// Shutdown makes the daemon end its running scripts and exit with code 0. It does not wait.
+	Shutdown(ctx context.Context) error
 
 	ImportScript(ctx context.Context, request scripts.ImportRequest) (scripts.ImportResult, error)
 	RemoveScript(ctx context.Context, script string) (scripts.Script, error)

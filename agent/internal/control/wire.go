@@ -31,6 +31,7 @@ const (
 	methodWatchState     = "watchState"
 	methodUpdateSettings = "updateSettings"
 	methodUnpair         = "unpair"
+	methodShutdown       = "shutdown"
 	methodImportScript   = "importScript"
 	methodRemoveScript   = "removeScript"
 	methodRunScript      = "runScript"

@@ -227,6 +227,9 @@ func (s *Service) buildInterruptedMessage(report protocol.RunReport) protocol.Ag
 
 func (s *Service) finish(run *Run, report protocol.RunReport) {
 	s.options.Journal.Finish(report.ID, protocol.AgentMessage{Run: &report})
-	slog.Info("Run ended", "script", report.ScriptName, "source", report.Source, "state", report.State, "reason", *report.EndReason)
+	// A run that was started at the computer shows its result there.
+	if report.Source != protocol.RunSourceComputer {
+		slog.Info("Run ended", "script", report.ScriptName, "source", report.Source, "state", report.State, "reason", *report.EndReason)
+	}
 	run.setReport(report)
 }

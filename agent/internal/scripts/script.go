@@ -33,6 +33,11 @@ type Script struct {
 	SettingsChangedAt time.Time `json:"settingsChangedAt"`
 }
 
+// IsCopy is false for an app and a shortcut, which are run where they are.
+func (s Script) IsCopy() bool {
+	return s.Kind != protocol.ScriptKindApp && s.Kind != protocol.ScriptKindShortcut
+}
+
 func newDefaultSettings() protocol.ScriptSettings {
 	return protocol.ScriptSettings{
 		Enabled:         true,

@@ -149,7 +149,12 @@ func newExampleSource(example protocol.Example) source {
 }
 
 func newContentSource(script Script, content []byte) source {
-	return source{script, func(destination string) error { return statefile.WriteFile(destination, content) }}
+	return source{script, func(destination string) error {
+		if err := os.WriteFile(destination, content, statefile.FileMode); err != nil {
+			return err
+		}
+		return statefile.Flush(destination)
+	}}
 }
 
 // rebuildScript derives a script with default settings from the content in scriptDirectory.

@@ -184,7 +184,7 @@ func (s *Store) ApplySettings(updates []protocol.ScriptSettingsUpdate) error {
 		script.AppliedRevision = update.Revision
 		script.SettingsChangedAt = s.clock.Now().UTC()
 		if err := s.save(script); err != nil {
-			return err
+			return fmt.Errorf("cannot store the new settings of %q: %w", script.Name, err)
 		}
 	}
 	return nil

@@ -71,9 +71,20 @@ func Save[T any](path string, version int, value T) error {
 
 // WriteFile is Save for content that is not JSON.
 func WriteFile(path string, content []byte) error {
-	err := renameio.WriteFile(path, content, FileMode,
-		renameio.WithTempDir(filepath.Dir(path)), renameio.WithStaticPermissions(FileMode))
-	return ExplainWriteError(err)
+	return ExplainWriteError(replaceFile(path, content))
+}
+
+// replaceFile differs from renameio.WriteFile in that it does not keep the old file's permissions.
+func replaceFile(path string, content []byte) error {
+	pending, err := renameio.NewPendingFile(path, renameio.WithTempDir(filepath.Dir(path)), renameio.WithStaticPermissions(FileMode))
+	if err != nil {
+		return err
+	}
+	defer func() { _ = pending.Cleanup() }()
+	if _, err := pending.Write(content); err != nil {
+		return err
+	}
+	return pending.CloseAtomicallyReplace()
 }
 
 // ExplainWriteError replaces the error of a full disk with ErrDiskFull, and returns others unchanged.
