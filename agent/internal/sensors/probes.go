@@ -28,8 +28,8 @@ type probes struct {
 }
 
 func newProbes(system hardware.System, clock clockwork.Clock, coreCount int) probes {
-	every := func(watchedSeconds, unwatchedSeconds time.Duration) intervals {
-		return intervals{watched: watchedSeconds * time.Second, unwatched: unwatchedSeconds * time.Second}
+	every := func(watchedSeconds, unwatchedSeconds int) intervals {
+		return intervals{watched: time.Duration(watchedSeconds) * time.Second, unwatched: time.Duration(unwatchedSeconds) * time.Second}
 	}
 	apps := &appTracker{system: system, clock: clock, coreCount: coreCount}
 	return probes{

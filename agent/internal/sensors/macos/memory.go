@@ -19,7 +19,7 @@ func (t *Tools) ReadUsedMemory(ctx context.Context) (uint64, error) {
 }
 
 func parseUsedMemory(output string) (uint64, error) {
-	var pageSize uint64
+	var pageSize uint16
 	if _, err := fmt.Sscanf(output, "Mach Virtual Memory Statistics: (page size of %d bytes)", &pageSize); err != nil {
 		return 0, fmt.Errorf("parse the page size of vm_stat: %w", err)
 	}
@@ -35,7 +35,7 @@ func parseUsedMemory(output string) (uint64, error) {
 		counts[index] = count
 	}
 	anonymous, purgeable, wired, compressed := counts[0], counts[1], counts[2], counts[3]
-	return (anonymous - min(purgeable, anonymous) + wired + compressed) * pageSize, nil
+	return (anonymous - min(purgeable, anonymous) + wired + compressed) * uint64(pageSize), nil
 }
 
 // ConvertPressureLevel converts the value of kern.memorystatus_vm_pressure_level.

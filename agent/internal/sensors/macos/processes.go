@@ -54,7 +54,7 @@ func GetAppName(executablePath string) string {
 	name := path.Base(executablePath)
 	// launchd starts these for Safari and for every other app's web views, outside any bundle.
 	if strings.HasPrefix(name, "com.apple.WebKit.") {
-		return "Safari and web views"
+		return "Safari web content"
 	}
 	return name
 }
