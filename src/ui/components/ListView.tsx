@@ -15,7 +15,7 @@ interface Props<Item> {
   items: readonly Item[] | undefined;
   /** Replaces a list that has not loaded; under a loaded list it reports the failed page. */
   errorMessage?: string;
-  renderItem: (item: Item) => ReactElement | null;
+  renderItem: (item: Item, index: number) => ReactElement | null;
   getKey: (item: Item) => string;
   getItemType?: (item: Item) => string;
   onRefresh: () => Promise<unknown>;
@@ -49,7 +49,9 @@ export function ListView<Item>(props: Props<Item>) {
   return (
     <FlashList
       data={items}
-      renderItem={({ item }) => <View style={cellStyle}>{props.renderItem(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={cellStyle}>{props.renderItem(item, index)}</View>
+      )}
       keyExtractor={props.getKey}
       getItemType={props.getItemType}
       numColumns={props.columnCount}

@@ -12,6 +12,8 @@ import { SheetBackdrop, SheetFooter, SheetHeader } from './SheetParts';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Icon buttons beside the close button. */
+  actions?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
   /** While true, closing asks first and dragging down does not close. */
@@ -22,7 +24,8 @@ interface Props {
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, hasUnsavedChanges, footer, children }: Props) {
+export function Sheet({ onClose, hasUnsavedChanges, children, ...frame }: Props) {
+  const { footer } = frame;
   const insets = useSafeAreaInsets();
   const { confirm } = useFeedback();
   const registerSheet = use(SheetRegistryContext);
@@ -48,7 +51,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges, footer, chi
 
   return (
     <Portal>
-      <SheetContext value={{ title, subtitle, footer, requestClose }}>
+      <SheetContext value={{ ...frame, requestClose }}>
         <Animated.View
           exiting={FadeOut.duration(animationDurationMs)}
           onAccessibilityEscape={requestClose}

@@ -33,6 +33,7 @@ export function SheetHeader() {
             </Text>
           )}
         </View>
+        {frame.actions}
         <IconButton
           icon={X}
           accessibilityLabel="Close"

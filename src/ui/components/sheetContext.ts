@@ -3,6 +3,7 @@ import { createContext, type ReactNode } from 'react';
 export interface SheetFrame {
   title: string;
   subtitle?: string;
+  actions?: ReactNode;
   footer?: ReactNode;
   requestClose: () => void;
 }

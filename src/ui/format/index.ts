@@ -1,3 +1,4 @@
 export * from './duration';
 export * from './quantity';
 export * from './time';
+export * from './joinDetails';

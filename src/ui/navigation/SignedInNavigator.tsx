@@ -4,8 +4,10 @@ import { useEffect } from 'react';
 import { usePlatform } from '../../app/hooks/useRuntime';
 import { useSession } from '../../app/hooks/useSession';
 import { OverlayProvider } from '../components/OverlayProvider';
+import { AlertListener } from '../screens/alerts/AlertListener';
 import { JoinScreen } from '../screens/pairing/JoinScreen';
 import { PairScreen } from '../screens/pairing/PairScreen';
+import { RunResultListener } from '../screens/runs/RunResultListener';
 import { navigationTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { MachineRouteTracker } from './MachineRouteTracker';
@@ -37,6 +39,8 @@ export function SignedInNavigator() {
           {readingScreens}
         </Stack.Navigator>
         <MachineRouteTracker />
+        <RunResultListener />
+        <AlertListener />
       </OverlayProvider>
     </NavigationContainer>
   );

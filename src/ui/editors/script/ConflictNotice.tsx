@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Script } from '../../../api/generated';
+import { usePlatform } from '../../../app/hooks/useRuntime';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { joinDetails } from '../../format';
+import { describeAdvancedSettings, describeSchedule } from '../../screens/scripts/describeSchedule';
+import { getTint, radius, space } from '../../theme';
+
+interface Props {
+  script: Script;
+  onKeepDraft: () => void;
+  onLoadStored: () => void;
+}
+
+export function ConflictNotice({ script, onKeepDraft, onLoadStored }: Props) {
+  const schedule = describeSchedule(script, usePlatform().uses24HourClock());
+  return (
+    <View style={styles.notice}>
+      <Text role="alert" aria-live="polite" weight="semibold" color="warning">
+        Changed on another phone
+      </Text>
+      <Text variant="caption">
+        Now: {joinDetails(!script.enabled && 'Off', schedule, describeAdvancedSettings(script))}
+      </Text>
+      <View style={styles.actions}>
+        <TextButton label="Use that version" onPress={onLoadStored} />
+        <TextButton label="Keep mine" onPress={onKeepDraft} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    borderRadius: radius.button,
+    backgroundColor: getTint('warning'),
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+});

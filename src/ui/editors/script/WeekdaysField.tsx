@@ -1,0 +1,89 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { sortWeekdays } from '../../../app/scripts/scriptDraft';
+import { Chip } from '../../components/Chip';
+import { useFeedback } from '../../components/feedback';
+import { FieldError } from '../../components/FieldError';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { matchWeekdayPresets, WEEKDAYS } from '../../screens/scripts/describeSchedule';
+import { colors, maxControlFontScale, radius, space, touchTarget } from '../../theme';
+import type { FieldProps } from './types';
+
+const KEY_GAP = 5;
+
+export function WeekdaysField({ control }: FieldProps) {
+  const { playTap } = useFeedback();
+  const { field, fieldState } = useController({ control, name: 'weekdays' });
+
+  function setWeekdays(weekdays: readonly number[]) {
+    playTap();
+    field.onChange(sortWeekdays(weekdays));
+  }
+
+  return (
+    <>
+      <View style={styles.keys}>
+        {WEEKDAYS.map(({ value, label, name }) => {
+          const isChosen = field.value.includes(value);
+          return (
+            <Touchable
+              key={value}
+              role="checkbox"
+              accessibilityLabel={name}
+              aria-checked={isChosen}
+              hitSlop={KEY_GAP / 2}
+              onPress={() =>
+                setWeekdays(
+                  isChosen ? field.value.filter((day) => day !== value) : [...field.value, value],
+                )
+              }
+              style={[styles.key, isChosen && styles.chosen, fieldState.invalid && styles.invalid]}
+            >
+              <Text
+                variant="caption"
+                weight="bold"
+                color={isChosen ? 'textOnAccent' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={maxControlFontScale}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError message={fieldState.error?.message} />
+      <View style={styles.presets}>
+        {matchWeekdayPresets(field.value).map(({ label, weekdays, isMatch }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={isMatch}
+            onPress={() => setWeekdays(weekdays)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', gap: KEY_GAP, paddingBottom: 2 },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: touchTarget - 2,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+    borderRadius: radius.button,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 2px 0 ${colors.edge}`,
+  },
+  chosen: { backgroundColor: colors.accent, boxShadow: `0 3px 0 ${colors.accentEdge}` },
+  invalid: { borderColor: colors.danger },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

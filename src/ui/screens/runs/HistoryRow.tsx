@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Run } from '../../../api/generated';
+import { useSession } from '../../../app/hooks/useSession';
+import { useUser } from '../../../app/hooks/useUser';
+import { preloadRun } from '../../../app/runs/runActions';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import { formatClock, formatDay, joinDetails } from '../../format';
+import { colors, space } from '../../theme';
+import {
+  describeMissedCause,
+  describeRunResult,
+  describeRunSource,
+  formatRunDuration,
+} from './describeRun';
+import { describeRunStatus } from './runStatus';
+import { useRunClock } from './useRunClock';
+
+/** A script's conclusion or error is usually the last thing it prints. */
+function getLastLine(output: string): string {
+  const text = output.trimEnd();
+  return text.slice(text.lastIndexOf('\n') + 1).trim();
+}
+
+interface Props {
+  run: Run;
+  isFirstOfDay: boolean;
+}
+
+export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props) {
+  const navigation = useNavigation();
+  const session = useSession();
+  const user = useUser();
+  const now = useRunClock(run);
+  const { color, icon } = describeRunStatus(run);
+  const result = describeRunResult(run);
+  const details = joinDetails(
+    describeMissedCause(run),
+    describeRunSource(run, user?.id),
+    formatRunDuration(run, now),
+  );
+  const clock = formatClock(run.createdAt);
+  const lastLine = getLastLine(run.output);
+
+  function openRun() {
+    preloadRun(session, run);
+    navigation.navigate('Run', { machineId: run.machineId, runId: run.id });
+  }
+
+  return (
+    <View style={styles.container}>
+      {isFirstOfDay && <SectionTitle title={formatDay(run.createdAt, now)} />}
+      <Card
+        accessibilityLabel={`${run.scriptName}, ${joinDetails(result, details, clock)}`}
+        onPress={openRun}
+        style={styles.card}
+      >
+        <IconTile tinted icon={icon} color={color} size={36} />
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <Text weight="semibold" numberOfLines={1} style={styles.name}>
+              {run.scriptName}
+            </Text>
+            <Text variant="caption" color="textMuted" tabular>
+              {clock}
+            </Text>
+          </View>
+          <Text variant="caption" color="textMuted" tabular>
+            <Text variant="caption" weight="semibold" color={color}>
+              {result}
+            </Text>
+            {` · ${details}`}
+          </Text>
+          {lastLine !== '' && (
+            <Text
+              mono
+              variant="micro"
+              weight="regular"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.output}
+            >
+              {lastLine}
+            </Text>
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { gap: space.sm },
+  card: { flexDirection: 'row', gap: space.md, padding: space.md },
+  texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  name: { flex: 1 },
+  output: {
+    overflow: 'hidden',
+    marginTop: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs + 1,
+    borderRadius: 6,
+    backgroundColor: colors.background,
+  },
+});
