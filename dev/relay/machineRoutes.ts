@@ -99,5 +99,13 @@ export function addMachineRoutes(core: RelayCore, user: User) {
     return addShared();
   });
 
-  return { get, add, addShared, update, remove, addressChanges };
+  return {
+    get,
+    list: () => [...machines.values()],
+    add,
+    addShared,
+    update,
+    remove,
+    addressChanges,
+  };
 }

@@ -51,9 +51,17 @@ export function toWatts(watts: number): Quantity {
   return { value: formatNumber(watts), unit: 'W' };
 }
 
+export function toVolts(volts: number): Quantity {
+  return { value: formatNumber(volts), unit: 'V' };
+}
+
+export function toCelsius(degrees: number): Quantity {
+  return { value: String(Math.round(degrees)), unit: '°C' };
+}
+
 /** "24.1 Mbps", "34%" */
 export function formatQuantity({ value, unit }: Quantity): string {
-  return unit === '%' ? `${value}%` : `${value} ${unit}`;
+  return unit === '%' ? `${value}%` : `${value} ${unit}`.trimEnd();
 }
 
 /** The converted reading as text, or MISSING_VALUE when `reading` is null. */

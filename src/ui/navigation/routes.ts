@@ -2,6 +2,8 @@ import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-t
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Metric } from '../../api/generated';
+
 /** While a route with a `machineId` is on top, that machine is watched. It closes on removal. */
 type MachineParams = { machineId: string };
 
@@ -28,7 +30,10 @@ export type StackParams = {
   Pair: undefined;
   Join: undefined;
   Machine: MachineParams & { screen?: keyof MachineTabParams };
-  Detail: MachineParams & { topic: 'cpu' | 'memory' | 'storage' | 'network' | 'power' };
+  Detail: MachineParams & {
+    topic: 'cpu' | 'memory' | 'storage' | 'network' | 'power';
+    metric?: Metric;
+  };
   Run: MachineParams & { runId: string };
   ExampleLibrary: MachineParams;
   Example: MachineParams & { exampleId: string };

@@ -1,0 +1,17 @@
+import { listPhotos, type PhotoList } from '../../api/generated';
+import { zPhotoList } from '../../api/generated/zod.gen';
+import { definePagedResource } from '../resources/definition';
+import { removeItem, upsertItem } from '../resources/items';
+
+/** Photos and photo requests, newest first. The cache holds their metadata and never an image. */
+export const photosResource = definePagedResource<PhotoList, { machineId: string }>({
+  name: 'photos',
+  cacheSchema: zPhotoList,
+  fetchPage: async (request, { machineId }, cursor) =>
+    (await listPhotos({ ...request, path: { id: machineId }, query: { cursor } })).data,
+  applyEvent(page, { photo, photoDeleted }, { machineId }) {
+    if (photoDeleted) return { ...page, items: removeItem(page.items, photoDeleted.id) };
+    if (photo?.machineId !== machineId) return page;
+    return { ...page, items: upsertItem(page.items, photo, 'start') };
+  },
+});
