@@ -57,9 +57,10 @@ export async function renderApp({ relay = createRelay(), signedIn, prepare }: Re
     setForeground: (value: boolean) => actAndFlush(() => platform.appState.setForeground(value)),
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
-    /** A cold start with the same storage. */
-    async restart() {
+    /** A cold start with the same storage. `onClosed` runs while the app is not running. */
+    async restart(onClosed?: () => void) {
       screen.unmount();
+      onClosed?.();
       await launch();
     },
   };

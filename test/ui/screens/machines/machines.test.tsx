@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createRelay } from '../../../../dev/relay/createRelay';
+import { fillField, pressButton } from '../../../support/interactions';
 import { actAndFlush, renderApp } from '../../../support/renderApp';
 
 const SUMMARY = {
@@ -47,7 +48,7 @@ describe('list', () => {
     expect(screen.getByText('The server had a problem. Try again.')).toBeVisible();
 
     relay.restore('GET /machines');
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Mac 1')).toBeVisible();
   });
@@ -166,9 +167,7 @@ describe('search', () => {
   test('finds one of nine machines by address', async () => {
     await renderApp({ relay: createRelayWithMachines(9) });
 
-    await actAndFlush(() =>
-      fireEvent.changeText(screen.getByLabelText('Search machines'), ' 10.0.0.9 '),
-    );
+    await fillField('Search machines', ' 10.0.0.9 ');
 
     expect(screen.getByText('Mac 9')).toBeVisible();
     expect(screen.queryByText('Mac 1')).toBeNull();
@@ -176,9 +175,9 @@ describe('search', () => {
 
   test('offers to show all when nothing matches', async () => {
     await renderApp({ relay: createRelayWithMachines(9) });
-    await actAndFlush(() => fireEvent.changeText(screen.getByLabelText('Search machines'), 'zzz'));
+    await fillField('Search machines', 'zzz');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Show all' }));
+    await pressButton('Show all');
 
     expect(await screen.findByText('Mac 1')).toBeVisible();
   });
