@@ -17,50 +17,55 @@ type reading struct {
 	name        string
 	description string
 	// getValue returns nil if the computer has no such reading.
-	getValue func(s protocol.Snapshot, a protocol.Addresses) any
+	getValue func(s protocol.Snapshot, i protocol.MachineInfo) any
 }
 
 func listReadings() []reading {
 	type snapshot = protocol.Snapshot
-	type addresses = protocol.Addresses
+	type info = protocol.MachineInfo
 	return []reading{
-		{"wan-ip", "public IPv4 address", func(_ snapshot, a addresses) any { return dereference(a.WanIP) }},
-		{"wan-ipv6", "public IPv6 address", func(_ snapshot, a addresses) any { return dereference(a.WanIpv6) }},
-		{"lan-ip", "local address", func(_ snapshot, a addresses) any { return dereference(a.LanIP) }},
-		{"cpu", "load in percent", func(s snapshot, _ addresses) any { return dereference(s.CPUPct) }},
-		{"gpu", "load in percent", func(s snapshot, _ addresses) any { return dereference(s.GpuPct) }},
-		{"temperature", "CPU in °C (needs macmon)", func(s snapshot, _ addresses) any { return dereference(s.TempC) }},
-		{"temperature-level", "fine, fair, hot or critical", func(s snapshot, _ addresses) any { return dereference(s.TempLevel) }},
-		{"memory", "used, in GB", func(s snapshot, _ addresses) any { return dereference(s.MemUsedGb) }},
-		{"memory-total", "in GB", func(s snapshot, _ addresses) any { return dereference(s.MemTotalGb) }},
-		{"memory-pressure", "normal, warn or critical", func(s snapshot, _ addresses) any { return dereference(s.MemPressure) }},
-		{"swap", "used, in GB", func(s snapshot, _ addresses) any { return dereference(s.SwapUsedGb) }},
-		{"top-app", "the app that uses the most memory", func(s snapshot, _ addresses) any {
+		{"wan-ip", "public IPv4 address", func(_ snapshot, i info) any { return dereference(i.Addresses.WanIP) }},
+		{"wan-ipv6", "public IPv6 address", func(_ snapshot, i info) any { return dereference(i.Addresses.WanIpv6) }},
+		{"lan-ip", "local address", func(_ snapshot, i info) any { return dereference(i.Addresses.LanIP) }},
+		{"cpu", "load in percent", func(s snapshot, _ info) any { return dereference(s.CPUPct) }},
+		{"gpu", "load in percent", func(s snapshot, _ info) any { return dereference(s.GpuPct) }},
+		{"temperature", "CPU in °C (needs macmon)", func(s snapshot, i info) any {
+			if !i.HelperInstalled {
+				return nil
+			}
+			return dereference(s.TempC)
+		}},
+		{"temperature-level", "fine, fair, hot or critical", func(s snapshot, _ info) any { return dereference(s.TempLevel) }},
+		{"memory", "used, in GB", func(s snapshot, _ info) any { return dereference(s.MemUsedGb) }},
+		{"memory-total", "in GB", func(s snapshot, _ info) any { return dereference(s.MemTotalGb) }},
+		{"memory-pressure", "normal, warn or critical", func(s snapshot, _ info) any { return dereference(s.MemPressure) }},
+		{"swap", "used, in GB", func(s snapshot, _ info) any { return dereference(s.SwapUsedGb) }},
+		{"top-app", "the app that uses the most memory", func(s snapshot, _ info) any {
 			if len(s.TopApps) == 0 {
 				return nil
 			}
 			return s.TopApps[0].Name
 		}},
-		{"storage-free", "in GB", func(s snapshot, _ addresses) any { return dereference(s.StorageFreeGb) }},
-		{"storage-total", "in GB", func(s snapshot, _ addresses) any { return dereference(s.StorageTotalGb) }},
-		{"disk-read", "in MB/s", func(s snapshot, _ addresses) any { return dereference(s.DiskReadMBs) }},
-		{"disk-write", "in MB/s", func(s snapshot, _ addresses) any { return dereference(s.DiskWriteMBs) }},
-		{"network-down", "in kbit/s", func(s snapshot, _ addresses) any { return dereference(s.NetDownKbps) }},
-		{"network-up", "in kbit/s", func(s snapshot, _ addresses) any { return dereference(s.NetUpKbps) }},
-		{"power", "consumption in watts", func(s snapshot, _ addresses) any { return dereference(s.PowerW) }},
-		{"battery", "charge in percent", func(s snapshot, _ addresses) any {
+		{"storage-free", "in GB", func(s snapshot, _ info) any { return dereference(s.StorageFreeGb) }},
+		{"storage-total", "in GB", func(s snapshot, _ info) any { return dereference(s.StorageTotalGb) }},
+		{"disk-read", "in MB/s", func(s snapshot, _ info) any { return dereference(s.DiskReadMBs) }},
+		{"disk-write", "in MB/s", func(s snapshot, _ info) any { return dereference(s.DiskWriteMBs) }},
+		{"network-down", "in kbit/s", func(s snapshot, _ info) any { return dereference(s.NetDownKbps) }},
+		{"network-up", "in kbit/s", func(s snapshot, _ info) any { return dereference(s.NetUpKbps) }},
+		{"power", "consumption in watts", func(s snapshot, _ info) any { return dereference(s.PowerW) }},
+		{"battery", "charge in percent", func(s snapshot, _ info) any {
 			if s.Battery == nil {
 				return nil
 			}
 			return s.Battery.Pct
 		}},
-		{"charger", "true while plugged in", func(s snapshot, _ addresses) any {
+		{"charger", "true while plugged in", func(s snapshot, _ info) any {
 			if s.Battery == nil {
 				return nil
 			}
 			return s.Battery.ExternalPower
 		}},
-		{"uptime", "in seconds", func(s snapshot, _ addresses) any { return dereference(s.UptimeSec) }},
+		{"uptime", "in seconds", func(s snapshot, _ info) any { return dereference(s.UptimeSec) }},
 	}
 }
 
@@ -96,7 +101,7 @@ func newGetCommand(app *application) *cobra.Command {
 		if state.Snapshot != nil {
 			snapshot = *state.Snapshot
 		}
-		switch value := readings[index].getValue(snapshot, state.Info.Addresses); {
+		switch value := readings[index].getValue(snapshot, state.Info); {
 		case value == nil:
 			return fmt.Errorf("this computer has no %s reading now", names[index])
 		case *isJSON:

@@ -39,8 +39,8 @@ func (l *Link) waitForOwner(ctx context.Context, credential Credential) error {
 			return l.credentials.setOwner(credential.Ticket.Token, *status.Owner)
 		}
 		if l.GetStatus().Connection != control.ConnectionPairing {
-			l.setStatus(Status{Connection: control.ConnectionPairing})
 			l.handler.HandlePairingCode(credential.Ticket.Code)
+			l.setStatus(Status{Connection: control.ConnectionPairing})
 		}
 		if err := sleep(ctx, l.timing.PairingPollInterval); err != nil {
 			return err
