@@ -13,11 +13,10 @@ import type {
 } from '../../src/api/generated';
 import { COMMAND_EXPIRY_MINUTES, isRunActive } from '../../src/app/runs/runState';
 import type { addMachineRoutes } from './machineRoutes';
+import { paginate } from './paginate';
 import type { RelayCore } from './RelayCore';
 import { RelayProblem } from './RelayProblem';
 import type { addScriptRoutes } from './scriptRoutes';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 interface Areas {
   user: User;
@@ -127,12 +126,7 @@ export function addRunRoutes(core: RelayCore, { user, machines, scripts }: Areas
     const matches = list().filter((run) =>
       Object.entries(filter).every(([field, value]) => run[field as keyof Run] === value),
     );
-    const startIndex = Number(cursor ?? 0);
-    const endIndex = startIndex + Number(limit ?? DEFAULT_PAGE_SIZE);
-    return {
-      items: matches.slice(startIndex, endIndex),
-      nextCursor: endIndex < matches.length ? String(endIndex) : null,
-    };
+    return paginate(matches, { cursor, limit });
   });
   core.route<DeleteRunsData, void>('DELETE /machines/{id}/runs', ({ path }) => {
     for (const run of list()) {

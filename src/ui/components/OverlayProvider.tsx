@@ -45,7 +45,7 @@ export function OverlayProvider({ haptics, children }: Props) {
   return (
     <FeedbackContext value={feedback}>
       <SheetRegistryContext value={registerSheet}>
-        <View style={styles.layer}>
+        <View aria-hidden={dialog !== null} collapsable={false} style={styles.layer}>
           <PortalProvider>
             <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.layer}>
               {children}
