@@ -31,43 +31,43 @@ func TestEachAlertFiresOnceWithItsText(t *testing.T) {
 			"storage_low: The startup disk has 4.2 GB free of 494 GB."},
 	}
 	for _, test := range tests {
-		runWithEngine(t, func(t *testing.T, f *fixture) {
+		runWithEngine(t, func(f *fixture) {
 			f.setAlertSettings(allAlerts)
 
 			for range time.Hour / sampleInterval {
 				f.sendSamples(sensors.Sample{Snapshot: test.snapshot})
 			}
 
-			require.Equal(t, []string{test.expected}, f.listAlertDetails())
+			require.Equal(f.t, []string{test.expected}, f.listAlertDetails())
 		})
 	}
 }
 
 func TestAChangeOfBothFamiliesIsOneAlert(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(allAlerts)
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.1"), WanIpv6: new("2001:db8:1::1")})
 
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.2"), WanIpv6: new("2001:db8:2::1")})
 
-		require.Equal(t, []string{"ip_changed: The public IP address changed from 203.0.113.1 to 203.0.113.2. " +
+		require.Equal(f.t, []string{"ip_changed: The public IP address changed from 203.0.113.1 to 203.0.113.2. " +
 			"The public IPv6 address changed from 2001:db8:1::1 to 2001:db8:2::1."}, f.listAlertDetails())
 	})
 }
 
 func TestTheOwnersCPUThresholdSurvivesARestart(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(protocol.AgentAlertSettings{CPUThreshold: 60, EnabledTypes: allAlerts.EnabledTypes})
 
 		f.restart()
 		f.holdCPULoad(60, time.Minute)
 
-		require.Len(t, f.listAlertDetails(), 1)
+		require.Len(f.t, f.listAlertDetails(), 1)
 	})
 }
 
 func TestTheCPUAlertWaits15MinutesAcrossARestart(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(allAlerts)
 		f.holdCPULoad(95, time.Minute)
 		f.holdCPULoad(10, time.Minute)
@@ -76,13 +76,13 @@ func TestTheCPUAlertWaits15MinutesAcrossARestart(t *testing.T) {
 		f.holdCPULoad(95, 20*time.Minute)
 
 		alerts := readField(f, &f.alerts)
-		require.Len(t, alerts, 2)
-		require.Equal(t, 15*time.Minute, alerts[1].At.Sub(alerts[0].At))
+		require.Len(f.t, alerts, 2)
+		require.Equal(f.t, 15*time.Minute, alerts[1].At.Sub(alerts[0].At))
 	})
 }
 
 func TestARestartAndAReconnectRepeatNoAlert(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(allAlerts)
 		f.sendSamples(fullStorage)
 
@@ -90,12 +90,12 @@ func TestARestartAndAReconnectRepeatNoAlert(t *testing.T) {
 		f.setAlertSettings(allAlerts)
 		f.sendSamples(fullStorage)
 
-		require.Len(t, f.listAlertDetails(), 1)
+		require.Len(f.t, f.listAlertDetails(), 1)
 	})
 }
 
 func TestAStressTestFiresNoCPUTriggerOrAlert(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(allAlerts)
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 		f.holdCPULoad(10, 0)
@@ -105,66 +105,66 @@ func TestAStressTestFiresNoCPUTriggerOrAlert(t *testing.T) {
 		f.change(func() { f.isStressTestRunning = false })
 		f.holdCPULoad(100, sampleInterval)
 
-		require.Empty(t, f.listAlertDetails())
-		require.Empty(t, f.listStartedKeys())
+		require.Empty(f.t, f.listAlertDetails())
+		require.Empty(f.t, f.listStartedKeys())
 	})
 }
 
 func TestADisabledTypeRaisesNoAlert(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(protocol.AgentAlertSettings{CPUThreshold: 90})
 
 		f.sendSamples(fullStorage)
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.1")})
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.2")})
 
-		require.Empty(t, f.listAlertDetails())
+		require.Empty(f.t, f.listAlertDetails())
 	})
 }
 
 func TestAConditionFromBeforePairingIsReportedAfterIt(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.sendSamples(fullStorage)
-		require.Empty(t, f.listAlertDetails())
+		require.Empty(f.t, f.listAlertDetails())
 
 		f.setAlertSettings(allAlerts)
 		f.sendSamples(fullStorage)
 
-		require.Len(t, f.listAlertDetails(), 1)
+		require.Len(f.t, f.listAlertDetails(), 1)
 	})
 }
 
 func TestAnAlertShowsADesktopNotification(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.path.Install("osascript", "")
 
 		f.sendSamples(fullStorage)
 
 		calls := f.path.ListCalls("osascript")
-		require.Len(t, calls, 1)
-		require.Subset(t, calls[0], []string{"Storage is nearly full", "The startup disk has 4.2 GB free of 494 GB."})
+		require.Len(f.t, calls, 1)
+		require.Subset(f.t, calls[0], []string{"Storage is nearly full", "The startup disk has 4.2 GB free of 494 GB."})
 	})
 }
 
 func TestAnUnwritableStateDoesNotHoldBackAnAlert(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.setAlertSettings(allAlerts)
-		require.NoError(t, os.RemoveAll(f.dataDirectory))
+		require.NoError(f.t, os.RemoveAll(f.dataDirectory))
 
 		f.sendSamples(fullStorage, fullStorage)
 
-		require.Len(t, f.listAlertDetails(), 1)
+		require.Len(f.t, f.listAlertDetails(), 1)
 	})
 }
 
 func TestADamagedStateStillAllowsAlerts(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
-		require.NoError(t, os.WriteFile(filepath.Join(f.dataDirectory, stateFileName), []byte("\x00\x00"), 0o600))
+	runWithEngine(t, func(f *fixture) {
+		require.NoError(f.t, os.WriteFile(filepath.Join(f.dataDirectory, stateFileName), []byte("\x00\x00"), 0o600))
 
 		f.restart()
 		f.setAlertSettings(allAlerts)
 		f.sendSamples(fullStorage)
 
-		require.Len(t, f.listAlertDetails(), 1)
+		require.Len(f.t, f.listAlertDetails(), 1)
 	})
 }

@@ -52,14 +52,14 @@ type fixture struct {
 	alerts              []protocol.AlertReport
 }
 
-func runWithEngine(t *testing.T, test func(t *testing.T, f *fixture)) {
+func runWithEngine(t *testing.T, test func(f *fixture)) {
 	t.Helper()
 	f := &fixture{path: oscommandtest.NewPath(t), dataDirectory: t.TempDir(), location: time.UTC, stopEngine: func() {}}
 	synctest.Test(t, func(t *testing.T) {
 		f.t = t
 		f.restart()
 		defer func() { f.stopEngine() }()
-		test(t, f)
+		test(f)
 	})
 }
 

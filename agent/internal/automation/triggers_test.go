@@ -32,24 +32,24 @@ func newMemorySample(usedPct float64) sensors.Sample {
 }
 
 func TestAScheduleFiresOnTheMinuteBetweenSamples(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		time.Sleep(1700 * time.Millisecond)
 		f.saveScripts(newDailySchedule("00:02"))
 
 		f.holdCPULoad(5, 3*time.Minute)
 
-		require.Equal(t, []time.Time{time.Date(2000, 1, 1, 0, 2, 0, 0, time.UTC)}, readField(f, &f.startTimes))
+		require.Equal(f.t, []time.Time{time.Date(2000, 1, 1, 0, 2, 0, 0, time.UTC)}, readField(f, &f.startTimes))
 	})
 }
 
 func TestAScheduleFollowsATimeZoneChangeWithoutSamples(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newDailySchedule("01:05"))
 
 		f.change(func() { f.location = time.FixedZone("CET", 3600) })
 		time.Sleep(2 * time.Hour)
 
-		require.Equal(t, []time.Time{time.Date(2000, 1, 1, 0, 5, 0, 0, time.UTC)}, readField(f, &f.startTimes))
+		require.Equal(f.t, []time.Time{time.Date(2000, 1, 1, 0, 5, 0, 0, time.UTC)}, readField(f, &f.startTimes))
 	})
 }
 
@@ -83,41 +83,41 @@ func TestSampleTriggers(t *testing.T) {
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {
-			runWithEngine(t, func(t *testing.T, f *fixture) {
+			runWithEngine(t, func(f *fixture) {
 				f.saveScripts(test.scripts...)
 
 				f.sendSamples(test.samples...)
 
-				require.Equal(t, test.expectedKeys, f.listStartedKeys())
+				require.Equal(f.t, test.expectedKeys, f.listStartedKeys())
 			})
 		})
 	}
 }
 
 func TestTheCPUTriggerFiresOnceAfterAMinute(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 		f.holdCPULoad(10, 0)
 		loadStart := time.Now().UTC()
 
 		f.holdCPULoad(70, 30*time.Minute)
 
-		require.Equal(t, []time.Time{loadStart.Add(time.Minute)}, readField(f, &f.startTimes))
+		require.Equal(f.t, []time.Time{loadStart.Add(time.Minute)}, readField(f, &f.startTimes))
 	})
 }
 
 func TestTheCPUTriggerIgnoresALoadThatPredatesTheStart(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 
 		f.holdCPULoad(100, 5*time.Minute)
 
-		require.Empty(t, f.listStartedKeys())
+		require.Empty(f.t, f.listStartedKeys())
 	})
 }
 
 func TestASleepRestartsTheCPUMinute(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 		f.holdCPULoad(10, 0)
 		f.holdCPULoad(100, 40*time.Second)
@@ -125,12 +125,12 @@ func TestASleepRestartsTheCPUMinute(t *testing.T) {
 		f.change(func() { f.sleepTime += time.Hour })
 		f.holdCPULoad(100, 40*time.Second)
 
-		require.Empty(t, f.listStartedKeys())
+		require.Empty(f.t, f.listStartedKeys())
 	})
 }
 
 func TestSavingAnotherScriptKeepsTheCPUMinute(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 		f.holdCPULoad(10, 0)
 		f.holdCPULoad(100, 40*time.Second)
@@ -138,24 +138,24 @@ func TestSavingAnotherScriptKeepsTheCPUMinute(t *testing.T) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70), newTrigger(protocol.TriggerManual))
 		f.holdCPULoad(100, 20*time.Second)
 
-		require.Equal(t, []string{"a"}, f.listStartedKeys())
+		require.Equal(f.t, []string{"a"}, f.listStartedKeys())
 	})
 }
 
 func TestLoweringAThresholdIsNoTransition(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerMemoryHigh, 90))
 		f.sendSamples(newMemorySample(70))
 
 		f.saveScripts(newThresholdTrigger(protocol.TriggerMemoryHigh, 60))
 		f.sendSamples(newMemorySample(70), newMemorySample(70))
 
-		require.Empty(t, f.listStartedKeys())
+		require.Empty(f.t, f.listStartedKeys())
 	})
 }
 
 func TestAWakeFiresOnceAndNotifiesTheDaemon(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newTrigger(protocol.TriggerWake))
 		f.change(func() { f.sleepTime = time.Hour })
 		f.holdCPULoad(5, time.Minute)
@@ -163,30 +163,30 @@ func TestAWakeFiresOnceAndNotifiesTheDaemon(t *testing.T) {
 		f.change(func() { f.sleepTime += time.Minute })
 		f.holdCPULoad(5, time.Minute)
 
-		require.Equal(t, []string{"a"}, f.listStartedKeys())
-		require.Equal(t, 1, readField(f, &f.wakeCount))
+		require.Equal(f.t, []string{"a"}, f.listStartedKeys())
+		require.Equal(f.t, 1, readField(f, &f.wakeCount))
 	})
 }
 
 func TestIdleTimeIsReadOnlyForAnIdleTrigger(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newTrigger(protocol.TriggerIdle))
-		require.True(t, readField(f, &f.isIdleTimeNeeded))
+		require.True(f.t, readField(f, &f.isIdleTimeNeeded))
 
 		f.saveScripts(newTrigger(protocol.TriggerWake))
-		require.False(t, readField(f, &f.isIdleTimeNeeded))
+		require.False(f.t, readField(f, &f.isIdleTimeNeeded))
 	})
 }
 
 func TestAnIPChangeDuringARestartPassesBothAddresses(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newTrigger(protocol.TriggerIPChanged))
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.1")})
 
 		f.restart()
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.2")})
 
-		require.Equal(t, []runs.Request{{
+		require.Equal(f.t, []runs.Request{{
 			ScriptKey: "a", Source: protocol.RunSourceTrigger, Trigger: new(protocol.TriggerIPChanged),
 			Environment: []string{"HOSTDECK_OLD_IP=203.0.113.1", "HOSTDECK_NEW_IP=203.0.113.2"},
 		}}, readField(f, &f.requests))
@@ -194,7 +194,7 @@ func TestAnIPChangeDuringARestartPassesBothAddresses(t *testing.T) {
 }
 
 func TestARestartRepeatsNoIPChange(t *testing.T) {
-	runWithEngine(t, func(t *testing.T, f *fixture) {
+	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newTrigger(protocol.TriggerIPChanged))
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.1")})
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.2")})
@@ -202,6 +202,6 @@ func TestARestartRepeatsNoIPChange(t *testing.T) {
 		f.restart()
 		f.sendAddresses(protocol.Addresses{WanIP: new("203.0.113.2")})
 
-		require.Equal(t, []string{"a"}, f.listStartedKeys())
+		require.Equal(f.t, []string{"a"}, f.listStartedKeys())
 	})
 }

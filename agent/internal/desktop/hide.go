@@ -11,7 +11,7 @@ import (
 	"hostdeck/agent/internal/oscommand"
 )
 
-//go:embed read_layout.js
+//go:embed read_layout.jxa
 var readLayoutSource string
 
 // The JavaScript bridge calls a method without parameters when it is read.

@@ -108,7 +108,7 @@ func TestCheckShortcutExistsReturnsTheExactName(t *testing.T) {
 	path := oscommandtest.NewPath(t)
 	path.InstallOutput("shortcuts", "Good Morning\nBACKUP\nBackup\n")
 
-	for typed, expected := range map[string]string{" good morning ": "Good Morning", "Backup": "Backup"} {
+	for expected, typed := range map[string]string{"Good Morning": " good morning ", "Backup": "Backup"} {
 		name, err := CheckShortcutExists(t.Context(), typed)
 		require.NoError(t, err)
 		require.Equal(t, expected, name)

@@ -118,9 +118,9 @@ func (f *fixture) check() (delay time.Duration) {
 }
 
 // checkAt moves the clock to the UTC time now in one step, as a sleep or a clock change does.
-func (f *fixture) checkAt(now string) time.Duration {
+func (f *fixture) checkAt(now string) {
 	f.now = f.parseTime(now)
-	return f.check()
+	f.check()
 }
 
 // runUntil stays awake until the UTC time end, and checks whenever the scheduler asks for it.
