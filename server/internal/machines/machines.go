@@ -1,0 +1,172 @@
+// Package machines owns paired computers: their credentials, properties and latest readings.
+package machines
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jonboulle/clockwork"
+
+	"hostdeck/server/internal/access"
+	"hostdeck/server/internal/events"
+	"hostdeck/server/internal/postgres"
+	"hostdeck/server/internal/problem"
+	"hostdeck/server/internal/validation"
+	"hostdeck/server/protocol"
+)
+
+// OfflineAfter is the silence after which a machine counts as offline.
+const OfflineAfter = 90 * time.Second
+
+// DeletionHook runs in the transaction that deletes a machine, while its rows still exist.
+type DeletionHook func(ctx context.Context, tx *postgres.Tx, machineID string) error
+
+// Service stores machines and publishes their changes.
+type Service struct {
+	db            *postgres.DB
+	bus           *events.Bus
+	clock         clockwork.Clock
+	deletionHooks []DeletionHook
+}
+
+// NewService returns a Service.
+func NewService(db *postgres.DB, bus *events.Bus, clock clockwork.Clock) *Service {
+	return &Service{db: db, bus: bus, clock: clock}
+}
+
+// OnDeleting registers hook.
+func (s *Service) OnDeleting(hook DeletionHook) {
+	s.deletionHooks = append(s.deletionHooks, hook)
+}
+
+// List returns the machines that the user owns or is a guest of, by name.
+func (s *Service) List(ctx context.Context, userID string) ([]protocol.Machine, error) {
+	grants, err := access.ListGrantsByUser(ctx, s.db, userID)
+	if err != nil {
+		return nil, err
+	}
+	return s.listByGrants(ctx, grants)
+}
+
+// Get returns the machine as the holder of grant may see it.
+func (s *Service) Get(ctx context.Context, grant access.Grant) (protocol.Machine, error) {
+	found, err := s.listByGrants(ctx, []access.Grant{grant})
+	if err != nil {
+		return protocol.Machine{}, err
+	}
+	if len(found) == 0 {
+		return protocol.Machine{}, problem.ErrNotFound
+	}
+	return found[0], nil
+}
+
+// ListPeers returns the other machines of the agent's owner.
+func (s *Service) ListPeers(ctx context.Context, agent Agent) ([]protocol.PeerMachine, error) {
+	visible, err := s.List(ctx, agent.OwnerID)
+	if err != nil {
+		return nil, err
+	}
+	peers := []protocol.PeerMachine{}
+	for _, machine := range visible {
+		if machine.Role == protocol.MachineRoleOwner && machine.ID != agent.MachineID {
+			peers = append(peers, protocol.PeerMachine{
+				ID:            machine.ID,
+				Name:          machine.Name,
+				Online:        machine.Online,
+				WanIP:         machine.WanIP,
+				WanIpv6:       machine.WanIpv6,
+				LanIP:         machine.LanIP,
+				VncAvailable:  machine.VncAvailable,
+				PhotosEnabled: machine.PhotosEnabled,
+			})
+		}
+	}
+	return peers, nil
+}
+
+// Rename changes the machine's name.
+func (s *Service) Rename(ctx context.Context, grant access.Grant, name string) (protocol.Machine, error) {
+	name, err := validation.RequireName("name", name)
+	if err != nil {
+		return protocol.Machine{}, err
+	}
+	if _, err := s.db.Exec(ctx, `UPDATE machines SET name = $2 WHERE id = $1`, grant.MachineID, name); err != nil {
+		return protocol.Machine{}, fmt.Errorf("rename machine: %w", err)
+	}
+	s.bus.Publish(events.Event{Kind: events.KindMachine, MachineID: grant.MachineID})
+	return s.Get(ctx, grant)
+}
+
+// OpenPanel asks the agent to open a system panel. The request is not queued: a panel that
+// opens minutes later would surprise the person at the computer.
+func (s *Service) OpenPanel(ctx context.Context, grant access.Grant, panel protocol.Panel) error {
+	machine, err := s.Get(ctx, grant)
+	if err != nil {
+		return err
+	}
+	if !machine.Online {
+		return problem.New(protocol.ProblemCodeMachineOffline, "the machine is offline")
+	}
+	s.bus.Publish(events.Event{Kind: events.KindOpenPanel, MachineID: machine.ID, ID: string(panel)})
+	return nil
+}
+
+// Delete is DeleteInTx in a transaction of its own.
+func (s *Service) Delete(ctx context.Context, machineID string) error {
+	return s.db.InTx(ctx, func(tx *postgres.Tx) error { return s.DeleteInTx(ctx, tx, machineID) })
+}
+
+// DeleteInTx deletes the machine with all its rows, which revokes its shares and its credential.
+func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineID string) error {
+	// The lock keeps new rows from referring to the machine after the hooks have run.
+	if _, err := tx.Exec(ctx, `SELECT FROM machines WHERE id = $1 FOR UPDATE`, machineID); err != nil {
+		return fmt.Errorf("lock machine: %w", err)
+	}
+	grants, err := access.ListGrantsByMachine(ctx, tx, machineID)
+	if err != nil {
+		return err
+	}
+	for _, hook := range s.deletionHooks {
+		if err := hook(ctx, tx, machineID); err != nil {
+			return err
+		}
+	}
+	// Commands go first, or the cascade would clear script_id in each before deleting it.
+	if _, err := tx.Exec(ctx, `DELETE FROM commands WHERE machine_id = $1`, machineID); err != nil {
+		return fmt.Errorf("delete commands: %w", err)
+	}
+	if _, err := tx.Exec(ctx, `DELETE FROM machines WHERE id = $1`, machineID); err != nil {
+		return fmt.Errorf("delete machine: %w", err)
+	}
+	s.bus.PublishAfterCommit(tx, events.Event{Kind: events.KindMachineDeleted, MachineID: machineID})
+	for _, grant := range grants {
+		s.bus.PublishAfterCommit(tx, events.Event{Kind: events.KindMachineRemoved, MachineID: machineID, UserID: grant.UserID})
+	}
+	return nil
+}
+
+func (s *Service) listByGrants(ctx context.Context, grants []access.Grant) ([]protocol.Machine, error) {
+	grantsByMachine := make(map[string]access.Grant, len(grants))
+	machineIDs := make([]string, len(grants))
+	for index, grant := range grants {
+		grantsByMachine[grant.MachineID] = grant
+		machineIDs[index] = grant.MachineID
+	}
+	rows, err := postgres.QueryRows(ctx, s.db, pgx.RowToStructByPos[machineRow], `
+		SELECT machines.id, owner_id, (SELECT display_name FROM users WHERE users.id = owner_id),
+			name, info, last_seen_at, summary
+		FROM machines JOIN machine_statuses ON machine_id = machines.id
+		WHERE machines.id = ANY($1) AND machine_id = ANY($1)
+		ORDER BY lower(name), machines.id`, machineIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list machines: %w", err)
+	}
+	now := s.clock.Now()
+	found := make([]protocol.Machine, len(rows))
+	for index, row := range rows {
+		found[index] = row.toMachine(grantsByMachine[row.ID], now)
+	}
+	return found, nil
+}
