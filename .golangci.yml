@@ -18,7 +18,6 @@ linters:
     - revive
     - sloglint
     - testifylint
-    - thelper
     - unconvert
     - unparam
     - usestdlibvars

@@ -26,7 +26,12 @@ func main() {
 	// Setenv fails only for a value with NUL, which the environment cannot hold.
 	_ = os.Setenv("PATH", runner.AddHomebrewToPath(os.Getenv("PATH")))
 
-	ctx, stopCatchingSignals := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM, syscall.SIGHUP)
+	stopSignals := []os.Signal{os.Interrupt, syscall.SIGTERM}
+	// Catching SIGHUP would undo nohup.
+	if !signal.Ignored(syscall.SIGHUP) {
+		stopSignals = append(stopSignals, syscall.SIGHUP)
+	}
+	ctx, stopCatchingSignals := signal.NotifyContext(context.Background(), stopSignals...)
 	// A second signal ends the process at once.
 	context.AfterFunc(ctx, stopCatchingSignals)
 	os.Exit(cli.Execute(ctx, version, os.Args[1:], os.Stdout, os.Stderr))

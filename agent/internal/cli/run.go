@@ -4,6 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -46,6 +49,8 @@ func (app *application) runDaemon(command *cobra.Command, serverURL string) erro
 		return err
 	}
 	defer unlock()
+	// Without this, a log line to a pipe whose reader has gone would end the daemon.
+	signal.Notify(make(chan os.Signal, 1), syscall.SIGPIPE)
 
 	agent, err := daemon.Open(daemon.NewOptions(app.dataDirectory, app.version, command.OutOrStdout()))
 	if err != nil {

@@ -43,13 +43,6 @@ func (fakeService) StopTest(context.Context) error {
 	return errors.New("no test is running")
 }
 
-func createDataDirectory(t *testing.T, name string) string {
-	t.Helper()
-	dataDirectory := filepath.Join(t.TempDir(), name)
-	require.NoError(t, os.Mkdir(dataDirectory, 0o700))
-	return dataDirectory
-}
-
 func startServer(t *testing.T, dataDirectory string) (service fakeService, stop func()) {
 	t.Helper()
 	listener, err := control.Listen(dataDirectory)
@@ -63,7 +56,7 @@ func startServer(t *testing.T, dataDirectory string) (service fakeService, stop 
 }
 
 func TestClientGetsProgressThenResult(t *testing.T) {
-	dataDirectory := createDataDirectory(t, "d")
+	dataDirectory := t.TempDir()
 	startServer(t, dataDirectory)
 	var outputs []string
 
@@ -77,14 +70,14 @@ func TestClientGetsProgressThenResult(t *testing.T) {
 }
 
 func TestClientGetsErrorText(t *testing.T) {
-	dataDirectory := createDataDirectory(t, "d")
+	dataDirectory := t.TempDir()
 	startServer(t, dataDirectory)
 
 	assert.EqualError(t, control.NewClient(dataDirectory).StopTest(t.Context()), "no test is running")
 }
 
 func TestDataDirectoryLongerThanSocketPathLimitWorks(t *testing.T) {
-	dataDirectory := createDataDirectory(t, strings.Repeat("long", 40))
+	dataDirectory := filepath.Join(t.TempDir(), strings.Repeat("long", 40))
 	startServer(t, dataDirectory)
 
 	state, err := control.NewClient(dataDirectory).GetState(t.Context())
@@ -94,7 +87,7 @@ func TestDataDirectoryLongerThanSocketPathLimitWorks(t *testing.T) {
 }
 
 func TestSocketLeftByCrashMeansNotRunningAndIsReplaced(t *testing.T) {
-	dataDirectory := createDataDirectory(t, "d")
+	dataDirectory := t.TempDir()
 	listener, err := control.Listen(dataDirectory)
 	require.NoError(t, err)
 	listener.(*net.UnixListener).SetUnlinkOnClose(false)
@@ -109,7 +102,7 @@ func TestSocketLeftByCrashMeansNotRunningAndIsReplaced(t *testing.T) {
 }
 
 func TestSocketIsPrivate(t *testing.T) {
-	listener, err := control.Listen(createDataDirectory(t, "d"))
+	listener, err := control.Listen(t.TempDir())
 	require.NoError(t, err)
 	defer listener.Close()
 
@@ -120,7 +113,7 @@ func TestSocketIsPrivate(t *testing.T) {
 }
 
 func TestClientDisconnectEndsWatch(t *testing.T) {
-	dataDirectory := createDataDirectory(t, "d")
+	dataDirectory := t.TempDir()
 	service, _ := startServer(t, dataDirectory)
 	ctx, cancel := context.WithCancel(t.Context())
 
@@ -131,7 +124,7 @@ func TestClientDisconnectEndsWatch(t *testing.T) {
 }
 
 func TestDaemonStopEndsWatch(t *testing.T) {
-	dataDirectory := createDataDirectory(t, "d")
+	dataDirectory := t.TempDir()
 	_, stop := startServer(t, dataDirectory)
 
 	err := control.NewClient(dataDirectory).WatchState(t.Context(), func(control.State) { stop() })

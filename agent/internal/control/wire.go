@@ -48,7 +48,7 @@ const maxSocketPathLength = 103
 // getSocketPath returns a path in dataDirectory or, if that would be too long, in a per-user
 // directory under /tmp. It ignores TMPDIR, which can differ between the daemon and a client.
 func getSocketPath(dataDirectory string) string {
-	path := filepath.Join(dataDirectory, "agent.sock")
+	path := filepath.Join(dataDirectory, "run", "agent.sock")
 	if len(path) <= maxSocketPathLength {
 		return path
 	}

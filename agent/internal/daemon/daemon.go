@@ -96,6 +96,12 @@ func Open(options Options) (*Daemon, error) {
 	if err != nil {
 		return nil, err
 	}
+	for _, problem := range opened.listProblems() {
+		slog.Error("Damaged state file", "problem", problem)
+	}
+	if err := opened.scripts.SaveRebuilt(); err != nil {
+		slog.Error("Cannot repair the settings file of a script", "error", err)
+	}
 	d := &Daemon{options: options, stores: opened, requestShutdown: func() {}}
 	d.link = relay.NewLink(d.settings, d.credentials, linkHandler{d}, options.Timing)
 	if d.journal, err = journal.Open(options.DataDirectory, d.link.Send); err != nil {
@@ -150,9 +156,6 @@ func (d *Daemon) Serve(ctx context.Context) error {
 	listener, err := control.Listen(d.options.DataDirectory)
 	if err != nil {
 		return err
-	}
-	for _, problem := range d.listProblems() {
-		slog.Error("Damaged state file", "problem", problem)
 	}
 
 	// The link and the control socket outlast the work, so that they can report its interruption.

@@ -14,11 +14,12 @@ import (
 	"hostdeck/agent/internal/agenttest"
 	"hostdeck/agent/internal/control"
 	"hostdeck/agent/internal/daemon"
-	"hostdeck/agent/internal/datadir"
 	"hostdeck/agent/internal/scripts"
 	"hostdeck/agent/internal/settings"
 	"hostdeck/server/protocol"
 )
+
+const runID = "run-1"
 
 // fixture is a daemon with a fake server. Its methods reach the daemon through the control socket.
 type fixture struct {
@@ -34,7 +35,6 @@ type fixture struct {
 func startUnpaired(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{t: t, dataDirectory: t.TempDir(), server: agenttest.NewServer(t)}
-	require.NoError(t, datadir.Create(f.dataDirectory))
 	var err error
 	f.output, err = os.Create(filepath.Join(t.TempDir(), "output"))
 	require.NoError(t, err)
@@ -116,10 +116,10 @@ func (f *fixture) importScript(content string) scripts.Script {
 	return result.Script
 }
 
-// deliverRun returns once the script has printed something.
-func (f *fixture) deliverRun(id, content string) {
+// deliverRun starts the run with runID, and returns once the script has printed something.
+func (f *fixture) deliverRun(content string) {
 	f.t.Helper()
-	f.connection.Deliver(protocol.Command{ID: id, Run: &protocol.RunCommand{ScriptKey: f.importScript(content).Key}})
+	f.connection.Deliver(protocol.Command{ID: runID, Run: &protocol.RunCommand{ScriptKey: f.importScript(content).Key}})
 	f.connection.WaitFor(f.t, func(message protocol.AgentMessage) bool { return message.Run != nil && message.Run.Output != "" })
 }
 

@@ -19,9 +19,9 @@ func TestRunFromPhoneReportsOutput(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
 
-	f.deliverRun("run-1", "echo hello")
+	f.deliverRun("echo hello")
 
-	report := f.connection.WaitForRunEnd(t, "run-1")
+	report := f.connection.WaitForRunEnd(t, runID)
 	assert.Equal(t, protocol.RunStateSucceeded, report.State)
 	assert.Equal(t, "hello\n", report.Output)
 }
@@ -29,35 +29,35 @@ func TestRunFromPhoneReportsOutput(t *testing.T) {
 func TestStopFromPhoneEndsRun(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", endlessScript)
+	f.deliverRun(endlessScript)
 
-	f.connection.Send(protocol.ServerMessage{Stop: &protocol.ResourceReference{ID: "run-1"}})
+	f.connection.Send(protocol.ServerMessage{Stop: &protocol.ResourceReference{ID: runID}})
 
-	assert.Equal(t, new(protocol.EndReasonStopped), f.connection.WaitForRunEnd(t, "run-1").EndReason)
+	assert.Equal(t, new(protocol.EndReasonStopped), f.connection.WaitForRunEnd(t, runID).EndReason)
 }
 
 func TestResultProducedWhileDisconnectedArrivesLater(t *testing.T) {
 	t.Parallel()
 	f, gatePath := startConnected(t), filepath.Join(t.TempDir(), "gate")
-	f.deliverRun("run-1", "echo started; until [ -e "+gatePath+" ]; do sleep 0.02; done")
+	f.deliverRun("echo started; until [ -e " + gatePath + " ]; do sleep 0.02; done")
 	f.disconnect()
 	require.NoError(t, os.WriteFile(gatePath, nil, 0o600))
 	f.waitForState(func(state control.State) bool { return !state.Scripts[0].Running })
 
 	f.accept()
 
-	assert.Equal(t, protocol.RunStateSucceeded, f.connection.WaitForRunEnd(t, "run-1").State)
+	assert.Equal(t, protocol.RunStateSucceeded, f.connection.WaitForRunEnd(t, runID).State)
 }
 
 func TestReconnectListsAndRepeatsRunningRun(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", endlessScript)
+	f.deliverRun(endlessScript)
 
 	f.disconnect()
 	f.accept()
 
-	assert.Equal(t, []string{"run-1"}, f.connection.Hello.OpenIds)
+	assert.Equal(t, []string{runID}, f.connection.Hello.OpenIds)
 	f.connection.WaitFor(t, func(message protocol.AgentMessage) bool {
 		return message.Run != nil && message.Run.Output == "started\n"
 	})
@@ -66,34 +66,34 @@ func TestReconnectListsAndRepeatsRunningRun(t *testing.T) {
 func TestReconnectRepeatsUnansweredClaim(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.connection.Send(protocol.ServerMessage{Command: &protocol.Command{ID: "run-1", Run: &protocol.RunCommand{}}})
-	f.connection.WaitForClaim("run-1")
+	f.connection.Send(protocol.ServerMessage{Command: &protocol.Command{ID: runID, Run: &protocol.RunCommand{}}})
+	f.connection.WaitForClaim(runID)
 
 	f.disconnect()
 	f.accept()
 
-	f.connection.WaitForClaim("run-1")
+	f.connection.WaitForClaim(runID)
 }
 
 func TestUnacknowledgedResultSurvivesRestart(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", "echo hello")
-	expected := f.connection.WaitForRunEnd(t, "run-1")
+	f.deliverRun("echo hello")
+	expected := f.connection.WaitForRunEnd(t, runID)
 
 	f.restart(func() {})
 	f.accept()
 
-	assert.Equal(t, expected, f.connection.WaitForRunEnd(t, "run-1"))
+	assert.Equal(t, expected, f.connection.WaitForRunEnd(t, runID))
 }
 
 func TestAcknowledgedResultLeavesJournal(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", "echo hello")
-	f.connection.WaitForRunEnd(t, "run-1")
+	f.deliverRun("echo hello")
+	f.connection.WaitForRunEnd(t, runID)
 
-	f.connection.Send(protocol.ServerMessage{Ack: &protocol.ResourceReference{ID: "run-1"}})
+	f.connection.Send(protocol.ServerMessage{Ack: &protocol.ResourceReference{ID: runID}})
 
 	agenttest.WaitUntil(t, "the journal is empty", func() bool {
 		files, err := os.ReadDir(filepath.Join(f.dataDirectory, "journal"))
@@ -104,11 +104,11 @@ func TestAcknowledgedResultLeavesJournal(t *testing.T) {
 func TestShutdownReportsRunAsInterrupted(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", endlessScript)
+	f.deliverRun(endlessScript)
 
 	require.NoError(t, f.Shutdown(t.Context()))
 
-	assert.Equal(t, new(protocol.EndReasonInterrupted), f.connection.WaitForRunEnd(t, "run-1").EndReason)
+	assert.Equal(t, new(protocol.EndReasonInterrupted), f.connection.WaitForRunEnd(t, runID).EndReason)
 }
 
 func TestRunAtComputerReachesServer(t *testing.T) {
@@ -124,7 +124,7 @@ func TestRunAtComputerReachesServer(t *testing.T) {
 func TestRunningScriptCannotBeRemoved(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
-	f.deliverRun("run-1", endlessScript)
+	f.deliverRun(endlessScript)
 
 	_, err := f.RemoveScript(t.Context(), "job")
 

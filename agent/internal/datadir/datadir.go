@@ -25,12 +25,9 @@ func Resolve() (string, error) {
 	return filepath.Join(configDirectory, "Hostdeck"), nil
 }
 
-// Create makes the directory if it is absent, and private in any case.
+// Create makes a private directory. An existing one keeps its mode; what the agent puts in it is private.
 func Create(directory string) error {
-	if err := os.MkdirAll(directory, statefile.DirectoryMode); err != nil {
-		return err
-	}
-	return os.Chmod(directory, statefile.DirectoryMode)
+	return os.MkdirAll(directory, statefile.DirectoryMode)
 }
 
 // NewInstanceLock returns the lock that the daemon holds, so that a second daemon fails at once.

@@ -49,7 +49,7 @@ type Journal struct {
 	writeError   error
 }
 
-// Open loads the journal of dataDirectory and deletes damaged entries; the server fails such a
+// Open loads the journal of dataDirectory and sets damaged entries aside; the server fails such a
 // command as interrupted. send must not block, and drops a message while disconnected.
 func Open(dataDirectory string, send func(protocol.AgentMessage)) (*Journal, error) {
 	journal := &Journal{directory: filepath.Join(dataDirectory, "journal"), send: send, entries: map[string]Entry{}}
@@ -61,6 +61,9 @@ func Open(dataDirectory string, send func(protocol.AgentMessage)) (*Journal, err
 		return nil, err
 	}
 	for _, file := range files {
+		if filepath.Ext(file.Name()) != entryExtension {
+			continue
+		}
 		if err := journal.load(filepath.Join(journal.directory, file.Name())); err != nil {
 			return nil, err
 		}
@@ -74,8 +77,8 @@ func (j *Journal) load(path string) error {
 		return err
 	}
 	if j.getPath(entry.ID) != path {
-		slog.Warn("Deleting a damaged journal entry", "path", path)
-		return os.Remove(path)
+		slog.Error("A journal entry is damaged, so its result is lost", "path", path)
+		return os.Rename(path, path+".damaged")
 	}
 	j.entries[entry.ID] = entry
 	j.lastSequence = max(j.lastSequence, entry.Sequence)

@@ -17,10 +17,10 @@ import (
 	"hostdeck/server/protocol"
 )
 
-// writeBundle creates the directory bundleName with one file, and returns the directory.
-func writeBundle(t *testing.T, bundleName, filePath, content string) string {
+// writeBundle creates the directory bundleName with one empty file, and returns the directory.
+func writeBundle(t *testing.T, bundleName, filePath string) string {
 	t.Helper()
-	return strings.TrimSuffix(agenttest.WriteFile(t, filepath.Join(bundleName, filePath), content), "/"+filePath)
+	return strings.TrimSuffix(agenttest.WriteFile(t, filepath.Join(bundleName, filePath), ""), "/"+filePath)
 }
 
 func TestImportDetectsKind(t *testing.T) {
@@ -30,9 +30,9 @@ func TestImportDetectsKind(t *testing.T) {
 		agenttest.WriteFile(t, "a.py", "#!/usr/bin/env python3"): protocol.ScriptKindShell,
 		agenttest.WriteFile(t, "a.AppleScript", "beep"):          protocol.ScriptKindApplescript,
 		agenttest.WriteFile(t, "a.scpt", "FasdUAS\x00"):          protocol.ScriptKindApplescript,
-		writeBundle(t, "a.scptd", "Contents/Info.plist", ""):     protocol.ScriptKindApplescript,
-		writeBundle(t, "a.workflow", "Contents/Info.plist", ""):  protocol.ScriptKindAutomator,
-		writeBundle(t, "a.app", "Contents/MacOS/a", "") + "/":    protocol.ScriptKindApp,
+		writeBundle(t, "a.scptd", "Contents/Info.plist"):         protocol.ScriptKindApplescript,
+		writeBundle(t, "a.workflow", "Contents/Info.plist"):      protocol.ScriptKindAutomator,
+		writeBundle(t, "a.app", "Contents/MacOS/a") + "/":        protocol.ScriptKindApp,
 	} {
 		assert.Equal(t, expected, importPath(t, openStore(t, t.TempDir()), path).Kind, path)
 	}
@@ -77,7 +77,7 @@ func TestImportRefusesWhatCannotRun(t *testing.T) {
 	require.NoError(t, syscall.Mkfifo(namedPipe, 0o600))
 	hugeFile := agenttest.WriteFile(t, "huge.sh", "")
 	require.NoError(t, os.Truncate(hugeFile, 11<<20))
-	hugeBundle := writeBundle(t, "a.workflow", "huge", "")
+	hugeBundle := writeBundle(t, "a.workflow", "huge")
 	require.NoError(t, os.Truncate(filepath.Join(hugeBundle, "huge"), 101<<20))
 
 	for path, expectedError := range map[string]string{
@@ -91,7 +91,7 @@ func TestImportRefusesWhatCannotRun(t *testing.T) {
 		agenttest.WriteFile(t, "a.sh", `{\rtf1\ansi ls}`):    "Make Plain Text",
 		agenttest.WriteFile(t, "a.py", "print(1)"):           "names its interpreter",
 		agenttest.WriteFile(t, "a.shortcut", "AEA1"):         "--shortcut NAME",
-		writeBundle(t, "a.app", "notes.txt", ""):             "is not a Mac application",
+		writeBundle(t, "a.app", "notes.txt"):                 "is not a Mac application",
 	} {
 		store := openStore(t, t.TempDir())
 
@@ -136,7 +136,7 @@ func TestSecondImportUpdatesCopyAndKeepsSchedule(t *testing.T) {
 
 func TestSecondImportReplacesWholeBundle(t *testing.T) {
 	store := openStore(t, t.TempDir())
-	bundle := writeBundle(t, "a.workflow", "old", "")
+	bundle := writeBundle(t, "a.workflow", "old")
 	script := importPath(t, store, bundle)
 	require.NoError(t, os.Rename(filepath.Join(bundle, "old"), filepath.Join(bundle, "new")))
 

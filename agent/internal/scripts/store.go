@@ -31,7 +31,8 @@ type Store struct {
 	clock     clockwork.Clock
 	changes   broadcast.Signal
 
-	// writeMutex serializes changes, so that mutex is never held during disk I/O.
+	// writeMutex serializes changes, so that mutex is never held during disk I/O. Its holder may
+	// read the maps without mutex.
 	writeMutex sync.Mutex
 
 	mutex    sync.Mutex // guards the fields below
@@ -80,6 +81,20 @@ func (s *Store) load(key string) error {
 	}
 	s.scripts[key] = script
 	s.problems[key] = fmt.Errorf("the settings file of %q was damaged; the script is kept, and a schedule saved in the app returns once the agent connects", script.Name)
+	return nil
+}
+
+// SaveRebuilt replaces the damaged metadata that Open found. ListProblems still names those scripts.
+func (s *Store) SaveRebuilt() error {
+	s.writeMutex.Lock()
+	defer s.writeMutex.Unlock()
+	for key := range s.problems {
+		if script, found := s.Get(key); found {
+			if err := saveMetadata(filepath.Join(s.directory, key), script); err != nil {
+				return err
+			}
+		}
+	}
 	return nil
 }
 

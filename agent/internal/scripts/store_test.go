@@ -123,7 +123,7 @@ func TestFindMatchesKeyAndTypedName(t *testing.T) {
 func TestRemoveDeletesCopyAndKeepsOriginal(t *testing.T) {
 	dataDirectory := t.TempDir()
 	store := openStore(t, dataDirectory)
-	app := writeBundle(t, "a.app", "Contents/MacOS/a", "")
+	app := writeBundle(t, "a.app", "Contents/MacOS/a")
 
 	require.NoError(t, store.Remove(importPath(t, store, app).Key))
 
@@ -164,6 +164,15 @@ func TestSettingsFromServerRepairDamagedMetadata(t *testing.T) {
 
 	assert.Empty(t, store.ListProblems())
 	assert.Equal(t, dailySchedule, openStore(t, dataDirectory).List()[0].Settings)
+}
+
+func TestSavedRebuildOpensWithoutProblem(t *testing.T) {
+	dataDirectory := t.TempDir()
+	overwriteMetadata(t, dataDirectory, importContent(t, openStore(t, dataDirectory), "a.sh", "true"), "")
+
+	require.NoError(t, openStore(t, dataDirectory).SaveRebuilt())
+
+	assert.Empty(t, openStore(t, dataDirectory).ListProblems())
 }
 
 func TestOpenRefusesMetadataOfNewerRelease(t *testing.T) {

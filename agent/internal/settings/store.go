@@ -3,9 +3,9 @@ package settings
 import (
 	"errors"
 	"path/filepath"
+	"reflect"
 	"sync"
 
-	"hostdeck/agent/internal/broadcast"
 	"hostdeck/agent/internal/statefile"
 )
 
@@ -13,8 +13,7 @@ const fileVersion = 1
 
 // Store keeps the settings in memory and on disk.
 type Store struct {
-	path    string
-	changes broadcast.Signal
+	path string
 
 	mutex    sync.Mutex // guards the fields below
 	settings Settings
@@ -64,15 +63,13 @@ func (s *Store) Update(update Update) (Settings, error) {
 	if err != nil {
 		return s.settings, err
 	}
+	// `run --server URL` repeats the stored address at each start, and must work on a full disk.
+	if s.problem == nil && reflect.DeepEqual(updated, s.settings) {
+		return updated, nil
+	}
 	if err := statefile.Save(s.path, fileVersion, updated); err != nil {
 		return s.settings, err
 	}
 	s.settings, s.problem = updated, nil
-	s.changes.Notify()
 	return updated, nil
-}
-
-// Changed returns a channel that the next Update closes.
-func (s *Store) Changed() <-chan struct{} {
-	return s.changes.Changed()
 }
