@@ -56,7 +56,7 @@ func runServer(logger *slog.Logger) error {
 		Config:       settings,
 		Clock:        clock,
 		Logger:       logger,
-		Features:     standIns.options(),
+		Features:     standIns.options(logger),
 		CheckOrigin:  func(*http.Request) bool { return true },
 		PasswordCost: bcrypt.MinCost,
 	})

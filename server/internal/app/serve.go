@@ -10,7 +10,6 @@ import (
 	"sync"
 	"time"
 
-	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -32,9 +31,7 @@ func (a *App) ListenAndServe(ctx context.Context) error {
 			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 		}
 		a.Logger.Info("serving metrics", "address", metricsListener.Addr().String())
-		mux := http.NewServeMux()
-		mux.Handle("GET /metrics", promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}))
-		group.Go(func() error { return ServeHandler(ctx, metricsListener, mux, a.Logger) })
+		group.Go(func() error { return ServeHandler(ctx, metricsListener, a.NewMetricsHandler(), a.Logger) })
 	}
 	group.Go(func() error {
 		listener, err := net.Listen("tcp", a.Config.ListenAddress)

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -38,6 +39,12 @@ func Load(environment []string) (Config, error) {
 	variables := env.ToMap(environment)
 	variables["TRUSTED_PROXY_CIDRS"] = strings.ReplaceAll(variables["TRUSTED_PROXY_CIDRS"], " ", "")
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		// The library names the struct field, which the operator does not know.
+		if field, found := reflect.TypeFor[Config]().FieldByName(parseError.Name); found {
+			return Config{}, fmt.Errorf("%s: %w", field.Tag.Get("env"), parseError.Err)
+		}
+	}
 	switch {
 	case err != nil:
 		return Config{}, err

@@ -91,11 +91,11 @@ func (b *Bus) listen(ctx context.Context, isReconnect bool) error {
 	}
 	defer func() { _ = conn.Close(ctx) }()
 
-	var channel string
-	if err := conn.QueryRow(setupCtx, `SELECT `+channelName).Scan(&channel); err != nil {
+	var listenStatement string
+	if err := conn.QueryRow(setupCtx, `SELECT 'LISTEN ' || `+channelName).Scan(&listenStatement); err != nil {
 		return err
 	}
-	if _, err := conn.Exec(setupCtx, `LISTEN `+channel); err != nil {
+	if _, err := conn.Exec(setupCtx, listenStatement); err != nil {
 		return err
 	}
 	b.isListening.Store(true)
@@ -103,20 +103,21 @@ func (b *Bus) listen(ctx context.Context, isReconnect bool) error {
 		b.dispatch(Event{Kind: KindResync})
 	}
 	for {
-		if err := b.receiveNotification(ctx, conn); err != nil {
+		if err := b.receiveNotification(ctx, conn, listenStatement); err != nil {
 			return err
 		}
 	}
 }
 
-func (b *Bus) receiveNotification(ctx context.Context, conn *pgx.Conn) error {
+func (b *Bus) receiveNotification(ctx context.Context, conn *pgx.Conn, listenStatement string) error {
 	waitCtx, cancelWait := context.WithTimeout(ctx, probeInterval)
 	defer cancelWait()
 	received, err := conn.WaitForNotification(waitCtx)
 	if errors.Is(err, context.DeadlineExceeded) {
-		pingCtx, cancelPing := context.WithTimeout(ctx, handlerTimeout)
-		defer cancelPing()
-		return conn.Ping(pingCtx)
+		probeCtx, cancelProbe := context.WithTimeout(ctx, handlerTimeout)
+		defer cancelProbe()
+		_, err = conn.Exec(probeCtx, listenStatement) // A repeated LISTEN has no effect.
+		return err
 	}
 	if err != nil {
 		return err

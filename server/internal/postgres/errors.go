@@ -30,6 +30,7 @@ func IsTransient(err error) bool {
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, context.Canceled) ||
 		pgconn.SafeToRetry(err) ||
+		code == pgerrcode.ExclusionViolation || // A concurrent transaction claimed the value first.
 		pgerrcode.IsConnectionException(code) ||
 		pgerrcode.IsOperatorIntervention(code) ||
 		pgerrcode.IsInsufficientResources(code) ||
