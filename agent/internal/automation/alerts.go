@@ -124,7 +124,7 @@ func (e *Engine) raiseAlert(ctx context.Context, alertType protocol.AlertType, t
 			e.options.ReportAlert(protocol.AlertReport{ID: uuid.NewString(), Type: alertType, At: raisedAt, Detail: detail})
 		}
 		if err := desktop.ShowNotification(ctx, title, detail); err != nil {
-			e.options.Logger.Info("desktop notification not shown", "type", alertType, "error", err)
+			e.options.Logger.Info("Desktop notification not shown", "type", alertType, "error", err)
 		}
 	})
 }

@@ -61,6 +61,8 @@ type Engine struct {
 	watchesByKey    map[string]*triggerWatch
 	wakeDetector    conditions.WakeDetector
 	alertDeliveries sync.WaitGroup
+	// unconfirmedWakeAt is set from a wake until it proves to be more than a maintenance wake.
+	unconfirmedWakeAt time.Time
 }
 
 // New loads the engine's state from options.DataDirectory.
@@ -98,6 +100,7 @@ func (e *Engine) SetAlertSettings(settings protocol.AgentAlertSettings) {
 func (e *Engine) Run(ctx context.Context) {
 	defer e.alertDeliveries.Wait()
 	scriptsChanged := e.reloadScripts()
+	e.detectWake() // Takes the baseline.
 	// Timers pause during sleep and ignore clock changes, so every sample sets this one again from
 	// the wall clock. It therefore fires only for an occurrence, and costs no idle wake-up.
 	timer := e.options.Clock.NewTimer(e.checkSchedules())
@@ -116,6 +119,8 @@ func (e *Engine) Run(ctx context.Context) {
 		case settings := <-e.alertSettings:
 			e.applyAlertSettings(settings)
 		}
+		e.detectWake()
+		e.confirmWake(ctx)
 		timer.Reset(e.checkSchedules())
 	}
 }
@@ -128,34 +133,25 @@ func (e *Engine) reloadScripts() <-chan struct{} {
 	return changed
 }
 
-// checkSchedules returns the time until the next check.
+// checkSchedules returns the time until the next check. A maintenance wake counts as sleep, because
+// a script started then would soon be suspended and lose the network.
 func (e *Engine) checkSchedules() time.Duration {
+	if !e.unconfirmedWakeAt.IsZero() {
+		return scheduler.MaxCheckInterval
+	}
 	startedAt := e.options.Clock.Now()
 	delay := e.scheduler.Check(e.scripts, startedAt, e.readTimeZone())
 	return delay - e.options.Clock.Since(startedAt)
 }
 
 func (e *Engine) processSample(ctx context.Context, sample sensors.Sample) {
-	if sleepTime, err := e.readSleepTime(); err == nil && e.wakeDetector.Update(sleepTime) {
-		e.processWake()
-	}
+	e.detectWake()
 	if e.options.IsStressTestRunning() {
 		sample.Snapshot.CPUPct = nil
 	}
 	now := e.options.Clock.Now()
 	e.updateTriggers(sample, now)
 	e.updateAlerts(ctx, sample.Snapshot, now)
-}
-
-func (e *Engine) processWake() {
-	for _, watch := range e.watchesByKey {
-		watch.episode.RestartHoldTime()
-	}
-	for _, episode := range e.state.AlertEpisodes {
-		episode.RestartHoldTime()
-	}
-	e.options.OnWake()
-	e.fireTrigger(protocol.TriggerWake, nil)
 }
 
 func (e *Engine) processAddresses(ctx context.Context, addresses protocol.Addresses) {

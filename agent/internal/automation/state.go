@@ -30,7 +30,7 @@ func (e *Engine) getStatePath() string {
 func (e *Engine) loadState() error {
 	err := statefile.Load(e.getStatePath(), stateVersion, &e.state)
 	if errors.Is(err, statefile.ErrDamaged) {
-		e.options.Logger.Error("triggers and alerts restart without their history", "error", err)
+		e.options.Logger.Error("Triggers and alerts restart without their history", "error", err)
 	} else if err != nil {
 		return err
 	}
@@ -46,6 +46,6 @@ func (e *Engine) loadState() error {
 // saveState only logs a failure: a full disk must not hold back the alert that reports it.
 func (e *Engine) saveState() {
 	if err := statefile.Save(e.getStatePath(), stateVersion, e.state); err != nil {
-		e.options.Logger.Error("a trigger or alert may repeat after a restart", "error", err)
+		e.options.Logger.Error("A trigger or alert may repeat after a restart", "error", err)
 	}
 }

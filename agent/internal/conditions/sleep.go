@@ -1,9 +1,19 @@
 package conditions
 
 import (
+	"context"
+	"strings"
 	"time"
 
 	"golang.org/x/sys/unix"
+
+	"hostdeck/agent/internal/oscommand"
+)
+
+const (
+	// minSleepTime exceeds the error of ReadSleepTime.
+	minSleepTime = time.Second
+	pmsetTimeout = 2 * time.Second
 )
 
 // ReadSleepTime returns how long the computer has slept since it booted. Setting the wall clock
@@ -20,8 +30,13 @@ func ReadSleepTime() (time.Duration, error) {
 	return time.Duration(withSleep.Nano() - withoutSleep.Nano()), nil
 }
 
-// minSleepTime exceeds the error of ReadSleepTime.
-const minSleepTime = time.Second
+// IsMaintenanceWake reports whether macOS is awake without graphics, as it is for brief background
+// work between two sleeps. It is false when pmset is absent or fails.
+func IsMaintenanceWake(ctx context.Context) bool {
+	// A full wake prints "Current System Capabilities are: CPU Graphics Audio Network".
+	output, err := oscommand.Run(ctx, pmsetTimeout, "pmset", "-g", "systemstate")
+	return err == nil && strings.Contains(output, "Capabilities") && !strings.Contains(output, "Graphics")
+}
 
 // WakeDetector finds wakes in successive results of ReadSleepTime. The zero value is ready to use.
 type WakeDetector struct {

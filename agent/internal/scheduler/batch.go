@@ -94,7 +94,7 @@ func (s *Scheduler) saveIfDirty() error {
 	}
 	err := statefile.Save(s.statePath, stateVersion, s.state)
 	if err != nil && !s.hasSaveFailed {
-		s.logger.Error("scheduled scripts cannot start until the state is saved", "error", err)
+		s.logger.Error("Scheduled scripts cannot start until the state is saved", "error", err)
 	}
 	s.isDirty, s.hasSaveFailed = err != nil, err != nil
 	return err

@@ -60,7 +60,7 @@ func Open(dataDirectory string, runs Runs, logger *slog.Logger) (*Scheduler, err
 	s := &Scheduler{statePath: filepath.Join(dataDirectory, stateFileName), runs: runs, logger: logger}
 	err := statefile.Load(s.statePath, stateVersion, &s.state)
 	if errors.Is(err, statefile.ErrDamaged) {
-		logger.Error("schedules restart at their next occurrence", "error", err)
+		logger.Error("Schedules restart at their next occurrence", "error", err)
 	} else if err != nil {
 		return nil, err
 	}
