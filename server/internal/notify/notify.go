@@ -39,13 +39,12 @@ type Senders map[protocol.Channel]Sender
 
 // Config holds the operator's settings. A channel whose settings are empty is unavailable.
 type Config struct {
-	SMTPURL        string `env:"SMTP_URL"`
-	MailFrom       string `env:"MAIL_FROM"`
-	BotAPIURL      string `env:"BOT_API_URL"`
-	BotToken       string `env:"BOT_TOKEN"`
-	PushGatewayURL string `env:"PUSH_GATEWAY_URL"`
-	// PushTopic is the bundle identifier of the iOS app.
-	PushTopic string `env:"PUSH_IOS_BUNDLE_ID" envDefault:"app.hostdeck"`
+	SMTPURL         string `env:"SMTP_URL"`
+	MailFrom        string `env:"MAIL_FROM"`
+	BotAPIURL       string `env:"BOT_API_URL"`
+	BotToken        string `env:"BOT_TOKEN"`
+	PushGatewayURL  string `env:"PUSH_GATEWAY_URL"`
+	PushIOSBundleID string `env:"PUSH_IOS_BUNDLE_ID" envDefault:"app.hostdeck"`
 }
 
 // NewSenders builds a sender for each channel that config sets up. A channel with incomplete or
@@ -60,7 +59,7 @@ func NewSenders(config Config) (Senders, error) {
 		senders[protocol.ChannelBot], botErr = newBotSender(config.BotAPIURL, config.BotToken)
 	}
 	if config.PushGatewayURL != "" {
-		senders[protocol.ChannelPush], pushErr = newPushSender(config.PushGatewayURL, config.PushTopic)
+		senders[protocol.ChannelPush], pushErr = newPushSender(config.PushGatewayURL, config.PushIOSBundleID)
 	}
 	if err := errors.Join(mailErr, botErr, pushErr); err != nil {
 		return nil, fmt.Errorf("configure alert channels: %w", err)

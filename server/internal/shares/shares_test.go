@@ -1,0 +1,116 @@
+package shares_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"hostdeck/server/internal/apitest"
+	"hostdeck/server/protocol"
+)
+
+var allPermissions = protocol.Permissions{CanView: true, CanRun: true, CanPhoto: true}
+
+func isMachineRemoval(event protocol.PhoneEvent) bool {
+	return event.MachineRemoved != nil
+}
+
+func (f fixture) queueRun(user *apitest.User, scriptIndex int) string {
+	script := user.ListScripts(f.machine.ID)[scriptIndex]
+	return apitest.Decode[protocol.Run](user.Post("/scripts/"+script.ID+"/run", nil), http.StatusCreated).ID
+}
+
+func TestRevocationRemovesMachineFromOpenApp(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(viewOnly)
+	phone := f.friend.OpenPhone()
+
+	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, f.machine.ID, phone.WaitFor(isMachineRemoval).MachineRemoved.MachineID)
+	assert.Empty(t, apitest.Decode[protocol.MachineList](f.friend.Get("/machines"), http.StatusOK).Items)
+}
+
+func TestRevocationReachesPhoneOnOtherReplica(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(viewOnly)
+	friend := f.friend.On(f.server.AddReplica())
+	phone := friend.OpenPhone()
+
+	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
+
+	phone.WaitFor(isMachineRemoval)
+	friend.Get("/machines/" + f.machine.ID).RequireStatus(http.StatusNotFound)
+}
+
+func TestRevocationEndsWatchOnOtherReplica(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(viewOnly)
+	agent := f.machine.Connect()
+	f.friend.On(f.server.AddReplica()).OpenPhone().Watch(f.machine.ID)
+	agent.WaitForWatched(true)
+
+	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
+
+	agent.WaitForWatched(false)
+}
+
+func TestRevocationCancelsOnlyGuestsWaitingCommands(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(allPermissions)
+	agent := f.machine.Connect(apitest.NewScript("backup"), apitest.NewScript("report"))
+	guestRunID, ownerRunID := f.queueRun(f.friend, 0), f.queueRun(f.owner, 1)
+	guestPhotoID := f.friend.RequestPhoto(f.machine.ID).ID
+
+	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
+
+	assert.False(t, agent.Claim(guestRunID))
+	assert.False(t, agent.Claim(guestPhotoID))
+	assert.True(t, agent.Claim(ownerRunID))
+}
+
+func TestGuestCanLeave(t *testing.T) {
+	f := newFixture(t)
+
+	f.friend.Delete(f.shareWithFriend(viewOnly)).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, f.listShares())
+}
+
+func TestRevokedGuestCanBeInvitedAgain(t *testing.T) {
+	f := newFixture(t)
+	f.owner.Delete(f.shareWithFriend(viewOnly)).RequireStatus(http.StatusNoContent)
+
+	joinShare(f.friend, *f.createInvite(viewOnly).Code).RequireStatus(http.StatusOK)
+}
+
+func TestPermissionChangeReachesGuestsPhone(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(viewOnly)
+	phone := f.friend.OpenPhone()
+
+	f.owner.Put(sharePath, allPermissions).RequireStatus(http.StatusOK)
+
+	phone.WaitFor(func(event protocol.PhoneEvent) bool {
+		return event.Machine != nil && event.Machine.Permissions == allPermissions
+	})
+}
+
+func TestRemovedPermissionCancelsOnlyCommandsThatNeedIt(t *testing.T) {
+	f := newFixture(t)
+	sharePath := f.shareWithFriend(allPermissions)
+	agent := f.machine.Connect(apitest.NewScript("backup"))
+	runID, photoID := f.queueRun(f.friend, 0), f.friend.RequestPhoto(f.machine.ID).ID
+
+	f.owner.Put(sharePath, protocol.Permissions{CanRun: true}).RequireStatus(http.StatusOK)
+
+	assert.True(t, agent.Claim(runID))
+	assert.False(t, agent.Claim(photoID))
+}
+
+func TestShareKeepsOnePermission(t *testing.T) {
+	f := newFixture(t)
+
+	f.owner.Put(f.shareWithFriend(viewOnly), protocol.Permissions{}).RequireFieldError("canView")
+}
