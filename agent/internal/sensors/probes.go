@@ -45,7 +45,7 @@ func newProbes(system hardware.System, clock clockwork.Clock, coreCount int) pro
 		gpu:         newProbe("gpu", clock, every(2, 30), system.ReadGPUPercent),
 		temperature: newProbe("temperature", clock, every(5, 30), system.ReadTemperature),
 		volumes:     newProbe("volumes", clock, every(10, 30), system.ListVolumes),
-		apps:        newProbe("apps", clock, every(10, 30), apps.scan),
+		apps:        newProbe("apps", clock, every(10, 60), apps.scan),
 	}
 }
 

@@ -67,7 +67,7 @@ func TestSamplesStayFiveSecondsApartAcrossWatchChanges(t *testing.T) {
 	})
 }
 
-func TestUnwatchedSamplerScansProcessesEvery30Seconds(t *testing.T) {
+func TestUnwatchedSamplerScansProcessesOnceAMinute(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		system := newFakeSystem()
 		sampler := startSampler(t, system)
@@ -75,7 +75,20 @@ func TestUnwatchedSamplerScansProcessesEvery30Seconds(t *testing.T) {
 
 		sampler.advance(time.Minute)
 
-		assert.Equal(t, startUpCount+2, system.countReads("ListProcesses"))
+		assert.Equal(t, startUpCount+1, system.countReads("ListProcesses"))
+	})
+}
+
+func TestMemoryPressureMakesProcessScansFrequent(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		system := newFakeSystem()
+		system.setValue("ReadMemoryPressure", protocol.MemPressureWarn)
+		sampler := startSampler(t, system)
+		startUpCount := system.countReads("ListProcesses")
+
+		sampler.advance(time.Minute)
+
+		assert.Equal(t, startUpCount+6, system.countReads("ListProcesses"))
 	})
 }
 

@@ -30,7 +30,7 @@ func TestFirstSnapshotHasEveryReadingInContractUnits(t *testing.T) {
 			MemUsedGb:      new(4.0),
 			MemTotalGb:     new(16.0),
 			SwapUsedGb:     new(0.5),
-			MemPressure:    new(protocol.MemPressureWarn),
+			MemPressure:    new(protocol.MemPressureNormal),
 			TopApps:        []protocol.AppMemory{{Name: "Editor", MemMb: 300}},
 			TopCPUApps:     []protocol.AppCPU{{Name: "Editor", CPUPct: 25}},
 			StorageFreeGb:  new(120.0),

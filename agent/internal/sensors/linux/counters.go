@@ -17,7 +17,7 @@ const (
 
 // ReadCPUTimes counts I/O wait as idle and time stolen by a hypervisor as busy.
 func (s *System) ReadCPUTimes(context.Context) ([]hardware.CPUTime, error) {
-	content, err := s.readFile("/proc/stat")
+	content, err := s.readCounterFile("/proc/stat")
 	if err != nil {
 		return nil, err
 	}
@@ -41,7 +41,7 @@ func (s *System) ReadCPUTimes(context.Context) ([]hardware.CPUTime, error) {
 // ReadDiskCounters omits partitions, loop devices and device-mapper targets, which repeat
 // the traffic of the disk below them.
 func (s *System) ReadDiskCounters(context.Context) (hardware.Counters, error) {
-	content, err := s.readFile("/proc/diskstats")
+	content, err := s.readCounterFile("/proc/diskstats")
 	if err != nil {
 		return nil, err
 	}
@@ -70,7 +70,7 @@ func (s *System) hasBackingDevice(diskName string) bool {
 
 // ReadNetworkCounters omits tunnels and bridges, which repeat the traffic of an adapter.
 func (s *System) ReadNetworkCounters(context.Context) (hardware.Counters, error) {
-	content, err := s.readFile("/proc/net/dev")
+	content, err := s.readCounterFile("/proc/net/dev")
 	if err != nil {
 		return nil, err
 	}

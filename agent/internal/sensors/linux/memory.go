@@ -18,7 +18,7 @@ const stallPercentThreshold = 10
 
 // ReadMemory counts what the kernel cannot make available without swapping as used.
 func (s *System) ReadMemory(context.Context) (hardware.Memory, error) {
-	content, err := s.readFile("/proc/meminfo")
+	content, err := s.readCounterFile("/proc/meminfo")
 	if err != nil {
 		return hardware.Memory{}, err
 	}
@@ -38,7 +38,7 @@ func findByteCount(content, label string) uint64 {
 
 // ReadMemoryPressure is warn when some tasks stall on memory, and critical when all do.
 func (s *System) ReadMemoryPressure(context.Context) (protocol.MemPressure, error) {
-	content, err := s.readFile("/proc/pressure/memory")
+	content, err := s.readCounterFile("/proc/pressure/memory")
 	if errors.Is(err, fs.ErrNotExist) {
 		return "", errors.ErrUnsupported
 	}

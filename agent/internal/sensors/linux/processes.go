@@ -28,7 +28,12 @@ const (
 
 // ListProcesses reads one file for each process, and omits kernel threads.
 func (s *System) ListProcesses(context.Context) ([]hardware.Process, error) {
-	names, err := s.listProcEntries()
+	directory, err := os.Open(s.root + "/proc")
+	if err != nil {
+		return nil, err
+	}
+	defer directory.Close()
+	names, err := directory.Readdirnames(0)
 	if err != nil {
 		return nil, err
 	}
@@ -40,12 +45,12 @@ func (s *System) ListProcesses(context.Context) ([]hardware.Process, error) {
 	}
 	s.scanCount++
 
-	var processes []hardware.Process
+	processes := make([]hardware.Process, 0, len(names))
 	for _, name := range names {
 		if name[0] < '0' || name[0] > '9' || s.kernelThreads[name] {
 			continue
 		}
-		content, err := s.readFile("/proc/" + name + "/stat")
+		content, err := readProcessFile(directory, name+"/stat")
 		if err != nil {
 			continue // The process has exited.
 		}
@@ -58,15 +63,6 @@ func (s *System) ListProcesses(context.Context) ([]hardware.Process, error) {
 		}
 	}
 	return processes, nil
-}
-
-func (s *System) listProcEntries() ([]string, error) {
-	directory, err := os.Open(s.root + "/proc")
-	if err != nil {
-		return nil, err
-	}
-	defer func() { _ = directory.Close() }()
-	return directory.Readdirnames(0)
 }
 
 func parseProcessStat(content string) (process hardware.Process, flags uint64, ok bool) {

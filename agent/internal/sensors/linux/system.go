@@ -22,6 +22,8 @@ import (
 // System implements hardware.System.
 type System struct {
 	root string
+	// counterFiles maps a path to its open *os.File.
+	counterFiles sync.Map
 
 	// isPhysicalDisk caches sysfs look-ups by device name. Only ReadDiskCounters uses it.
 	isPhysicalDisk map[string]bool
@@ -49,7 +51,7 @@ func (s *System) ReadIdentity(context.Context) hardware.Identity {
 
 // ReadUptime includes the time asleep.
 func (s *System) ReadUptime(context.Context) (time.Duration, error) {
-	content, err := s.readFile("/proc/uptime")
+	content, err := s.readCounterFile("/proc/uptime")
 	if err != nil {
 		return 0, err
 	}

@@ -70,6 +70,18 @@ func TestCPUTimesCountIOWaitAsIdle(t *testing.T) {
 	assert.Equal(t, []hardware.CPUTime{{Busy: 2, Idle: 8}, {Busy: 0, Idle: 10}}, times)
 }
 
+func TestCounterFileIsReadFromItsStartEachTime(t *testing.T) {
+	content := strings.Repeat("0123456789", 1000)
+	system := newTestSystem(t, map[string]string{"/proc/stat": content})
+
+	for range 2 {
+		actual, err := system.readCounterFile("/proc/stat")
+
+		require.NoError(t, err)
+		assert.Equal(t, content, actual)
+	}
+}
+
 func TestDiskCountersHaveOnlyWholePhysicalDisks(t *testing.T) {
 	system := newTestSystem(t, map[string]string{
 		"/sys/block/nvme0n1/device": "",
