@@ -73,7 +73,7 @@ func (s *Service) raise(ctx context.Context, tx *postgres.Tx, machine machineRow
 		return suppressed, err
 	}
 
-	if s.clock.Now().Sub(alert.At) > lateThreshold {
+	if s.clock.Since(alert.At) > lateThreshold {
 		alert.Body += fmt.Sprintf(" This happened on %s.", formatTime(alert.At, machine.TimeZone))
 	}
 	if hourlyCount > MaxSentPerHour {

@@ -36,7 +36,7 @@ func TestPermanentFailureIsShownWithReason(t *testing.T) {
 	f.raiseAlertDuringBotFailure(errBlocked)
 
 	expected := &protocol.ChannelFailure{At: apitest.StartTime, Reason: errBlocked.Reason}
-	assert.Equal(t, expected, f.getStatus(protocol.ChannelBot).LastFailure)
+	assert.Equal(t, expected, f.getLastBotFailure())
 }
 
 func TestDeliveryClearsFailure(t *testing.T) {
@@ -45,7 +45,7 @@ func TestDeliveryClearsFailure(t *testing.T) {
 
 	f.raiseAlert("later")
 
-	assert.Nil(t, f.getStatus(protocol.ChannelBot).LastFailure)
+	assert.Nil(t, f.getLastBotFailure())
 }
 
 func TestNewDestinationClearsFailure(t *testing.T) {
@@ -54,7 +54,7 @@ func TestNewDestinationClearsFailure(t *testing.T) {
 
 	f.owner.SetBotChatID("43")
 
-	assert.Nil(t, f.getStatus(protocol.ChannelBot).LastFailure)
+	assert.Nil(t, f.getLastBotFailure())
 }
 
 func TestTestMessageIsSentBeforeResponse(t *testing.T) {

@@ -99,7 +99,7 @@ func (s *Service) deliver(ctx context.Context, claimed delivery) error {
 	if err != nil {
 		return err
 	}
-	if failure != nil && !failure.Permanent && s.clock.Now().Sub(claimed.CreatedAt) < MaxAge {
+	if failure != nil && !failure.Permanent && s.clock.Since(claimed.CreatedAt) < MaxAge {
 		delay := max(computeRetryDelay(claimed.AttemptCount), min(failure.RetryAfter, MaxAge))
 		_, err := s.db.Exec(ctx, `UPDATE alert_deliveries SET next_attempt_at = $2 WHERE id = $1`, claimed.ID, s.clock.Now().Add(delay))
 		return err

@@ -1,7 +1,9 @@
 package outbox_test
 
 import (
+	"maps"
 	"net/http"
+	"net/http/httptest"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -123,11 +125,11 @@ func TestOutageBecomesPermanentFailureAfterMaxAge(t *testing.T) {
 	f := newFixture(t)
 	f.botFailure.Store(errOutage)
 	f.raiseAlert("pending")
-	require.Nil(t, f.getStatus(protocol.ChannelBot).LastFailure)
+	require.Nil(t, f.getLastBotFailure())
 
 	f.server.Advance(outbox.MaxAge)
 
-	assert.Equal(t, errOutage.Reason, f.getStatus(protocol.ChannelBot).LastFailure.Reason)
+	assert.Equal(t, errOutage.Reason, f.getLastBotFailure().Reason)
 }
 
 func TestPendingMessageIsDroppedWithItsDestination(t *testing.T) {
@@ -170,4 +172,28 @@ func TestMovedChatIsFollowed(t *testing.T) {
 
 	assert.Equal(t, "-100", f.server.Recorder.Messages().Bot[0].ChatID)
 	assert.Equal(t, new("-100"), apitest.Decode[protocol.User](f.owner.Get("/me"), http.StatusOK).BotChatID)
+}
+
+func TestHTTP429IsRetriedAfterRequestedDelay(t *testing.T) {
+	var requestCount atomic.Int32
+	botAPI := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		if requestCount.Add(1) == 1 {
+			http.Error(writer, `{"ok":false,"error_code":429,"parameters":{"retry_after":90}}`, http.StatusTooManyRequests)
+			return
+		}
+		_, _ = writer.Write([]byte(`{"ok":true}`))
+	}))
+	t.Cleanup(botAPI.Close)
+	realSenders, err := notify.NewSenders(notify.Config{BotAPIURL: botAPI.URL, BotToken: "token"})
+	require.NoError(t, err)
+	f := newFixture(t, func(senders notify.Senders) { maps.Copy(senders, realSenders) })
+	f.raiseAlert("changed")
+
+	var requestCounts []int32
+	for _, delay := range []time.Duration{89 * time.Second, time.Second, time.Hour} {
+		f.server.Advance(delay)
+		requestCounts = append(requestCounts, requestCount.Load())
+	}
+
+	assert.Equal(t, []int32{1, 2, 2}, requestCounts)
 }

@@ -86,7 +86,7 @@ func (f *fixture) listBotDetails() (details []string) {
 	return details
 }
 
-func (f *fixture) getStatus(channel protocol.Channel) protocol.ChannelStatus {
+func (f *fixture) getLastBotFailure() *protocol.ChannelFailure {
 	statuses := apitest.Decode[protocol.AlertSettings](f.owner.Get("/alert-rules"), http.StatusOK).Channels
-	return statuses[slices.Index(outbox.ListChannels(), channel)]
+	return statuses[slices.Index(outbox.ListChannels(), protocol.ChannelBot)].LastFailure
 }
