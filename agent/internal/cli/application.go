@@ -23,6 +23,14 @@ var errDataDirectoryBusy = errors.New("another hostdeck-agent command is still r
 type application struct {
 	dataDirectory string
 	version       string
+	// screenSharingAddress is empty in tests, which must not probe the computer's own VNC port.
+	screenSharingAddress string
+}
+
+func (app *application) openDaemon(output io.Writer) (*daemon.Daemon, error) {
+	options := daemon.NewOptions(app.dataDirectory, app.version, output)
+	options.ScreenSharingAddress = app.screenSharingAddress
+	return daemon.Open(options)
 }
 
 func (app *application) newClient() *control.Client {
@@ -62,7 +70,7 @@ func callService[Result any](ctx context.Context, app *application, action func(
 }
 
 func callWithoutDaemon[Result any](app *application, action func(control.Service) (Result, error)) (result Result, err error) {
-	service, err := daemon.Open(daemon.NewOptions(app.dataDirectory, app.version, io.Discard))
+	service, err := app.openDaemon(io.Discard)
 	if err != nil {
 		return result, err
 	}

@@ -9,6 +9,7 @@ import (
 
 	"github.com/spf13/cobra"
 
+	"hostdeck/agent/internal/addresses"
 	"hostdeck/agent/internal/control"
 	"hostdeck/agent/internal/datadir"
 )
@@ -36,7 +37,7 @@ func Execute(ctx context.Context, version string, arguments []string, stdout, st
 		fmt.Fprintf(stderr, "hostdeck-agent: %v\n", err)
 		return exitCodeFailure
 	}
-	app := &application{dataDirectory: dataDirectory, version: version}
+	app := &application{dataDirectory: dataDirectory, version: version, screenSharingAddress: addresses.ScreenSharingAddress}
 	return app.execute(ctx, arguments, stdout, stderr)
 }
 

@@ -12,7 +12,6 @@ import (
 	"github.com/spf13/cobra"
 
 	"hostdeck/agent/internal/control"
-	"hostdeck/agent/internal/daemon"
 	"hostdeck/agent/internal/datadir"
 	"hostdeck/agent/internal/settings"
 )
@@ -52,7 +51,7 @@ func (app *application) runDaemon(command *cobra.Command, serverURL string) erro
 	// Without this, a log line to a pipe whose reader has gone would end the daemon.
 	signal.Notify(make(chan os.Signal, 1), syscall.SIGPIPE)
 
-	agent, err := daemon.Open(daemon.NewOptions(app.dataDirectory, app.version, command.OutOrStdout()))
+	agent, err := app.openDaemon(command.OutOrStdout())
 	if err != nil {
 		return err
 	}

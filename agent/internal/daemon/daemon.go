@@ -39,16 +39,15 @@ type Options struct {
 	ScreenSharingAddress string
 }
 
-// NewOptions returns the production options.
+// NewOptions returns the production clock and intervals.
 func NewOptions(dataDirectory, version string, output io.Writer) Options {
 	return Options{
-		DataDirectory:        dataDirectory,
-		Version:              version,
-		Output:               output,
-		Clock:                clockwork.NewRealClock(),
-		Timing:               relay.DefaultTiming,
-		KillDelay:            runner.DefaultKillDelay,
-		ScreenSharingAddress: addresses.ScreenSharingAddress,
+		DataDirectory: dataDirectory,
+		Version:       version,
+		Output:        output,
+		Clock:         clockwork.NewRealClock(),
+		Timing:        relay.DefaultTiming,
+		KillDelay:     runner.DefaultKillDelay,
 	}
 }
 

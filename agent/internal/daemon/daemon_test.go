@@ -2,6 +2,7 @@ package daemon_test
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -22,11 +23,15 @@ var everyMonday = protocol.ScriptSettings{
 	MissedRunPolicy: protocol.MissedRunPolicySkip, TimeLimitSec: 60,
 }
 
-func (f *fixture) applyEveryMonday(key string) []protocol.AgentScript {
+func (f *fixture) sendEveryMonday(key string) {
 	f.t.Helper()
 	update := protocol.ScriptSettingsUpdate{Key: key, Revision: 5, Settings: everyMonday}
 	f.connection.Send(protocol.ServerMessage{ScriptSettings: &protocol.ScriptSettingsUpdateList{Items: []protocol.ScriptSettingsUpdate{update}}})
-	return f.waitForScriptList(func(items []protocol.AgentScript) bool { return items[0].AppliedRevision == 5 })
+}
+
+func (f *fixture) waitForAppliedSettings() protocol.ScriptSettings {
+	f.t.Helper()
+	return f.waitForScriptList(func(items []protocol.AgentScript) bool { return items[0].AppliedRevision == 5 })[0].Settings
 }
 
 func TestPairingPrintsCodeAndAccount(t *testing.T) {
@@ -113,16 +118,32 @@ func TestScriptSettingsAreAcknowledged(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
 
-	items := f.applyEveryMonday(f.importScript("true").Key)
+	f.sendEveryMonday(f.importScript("true").Key)
 
-	assert.Equal(t, everyMonday, items[0].Settings)
+	assert.Equal(t, everyMonday, f.waitForAppliedSettings())
+}
+
+func TestScriptSettingsThatCannotBeStoredAreRetried(t *testing.T) {
+	t.Parallel()
+	f := startConnected(t)
+	key := f.importScript("true").Key
+	// A directory in the place of the file makes each save fail.
+	metadataPath := filepath.Join(f.dataDirectory, "scripts", key, "script.json")
+	require.NoError(t, errors.Join(os.Remove(metadataPath), os.Mkdir(metadataPath, 0o700)))
+	f.sendEveryMonday(key)
+	f.waitForState(func(state control.State) bool { return len(state.Problems) == 1 })
+
+	require.NoError(t, os.Remove(metadataPath))
+
+	assert.Equal(t, everyMonday, f.waitForAppliedSettings())
 }
 
 func TestNewOwnerGetsScriptsAndNoEarlierReport(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
 	script := f.importScript("echo private")
-	f.applyEveryMonday(script.Key)
+	f.sendEveryMonday(script.Key)
+	f.waitForAppliedSettings()
 	_, err := f.RunScript(t.Context(), script.Key, nil)
 	require.NoError(t, err)
 

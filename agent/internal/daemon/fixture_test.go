@@ -56,7 +56,6 @@ func startConnected(t *testing.T) *fixture {
 func (f *fixture) start() {
 	f.t.Helper()
 	options := daemon.NewOptions(f.dataDirectory, "1.2.3", f.output)
-	options.ScreenSharingAddress = ""
 	options.Timing.PairingPollInterval, options.Timing.FirstRetryDelay = 5*time.Millisecond, 5*time.Millisecond
 	opened, err := daemon.Open(options)
 	require.NoError(f.t, err)

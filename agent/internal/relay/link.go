@@ -18,8 +18,12 @@ import (
 	"hostdeck/server/protocol"
 )
 
-// closeCodeMachineDeleted is the WebSocket counterpart of a 401.
-const closeCodeMachineDeleted = 4401
+const (
+	// closeCodeMachineDeleted is the WebSocket counterpart of a 401.
+	closeCodeMachineDeleted = 4401
+	// closeCodeReplaced means that a newer connection has the same credential.
+	closeCodeReplaced = 4409
+)
 
 // ErrNotPaired refuses what needs a credential.
 var ErrNotPaired = errors.New("this computer is not paired")
@@ -210,13 +214,20 @@ func (l *Link) setStatus(status Status) {
 
 // isRevoked ignores a 401 without the server's problem code, which a proxy could have sent.
 func isRevoked(err error) bool {
-	closeError, isCloseError := errors.AsType[*websocket.CloseError](err)
-	return HasCode(err, protocol.ProblemCodeUnauthorized) || (isCloseError && closeError.Code == closeCodeMachineDeleted)
+	return HasCode(err, protocol.ProblemCodeUnauthorized) || hasCloseCode(err, closeCodeMachineDeleted)
+}
+
+func hasCloseCode(err error, code int) bool {
+	closeError, ok := errors.AsType[*websocket.CloseError](err)
+	return ok && closeError.Code == code
 }
 
 func describeError(err error) string {
 	if err == nil {
 		return ""
+	}
+	if hasCloseCode(err, closeCodeReplaced) {
+		return "another computer is using this pairing, as after copying a Mac; delete credential.json from the data directory of the copy"
 	}
 	if explanation := desktop.ExplainLocalNetworkRefusal(err); explanation != "" {
 		return err.Error() + ". " + explanation

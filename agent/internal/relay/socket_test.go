@@ -88,6 +88,14 @@ func TestSwitchingCloudListingOffDisconnects(t *testing.T) {
 	f.waitForConnection(control.ConnectionListingOff)
 }
 
+func TestPairingCopiedToAnotherComputerIsExplained(t *testing.T) {
+	f, _, connection := startConnectedLink(t, t.TempDir())
+
+	require.NoError(t, connection.Socket.WriteMessage(websocket.CloseMessage, websocket.FormatCloseMessage(4409, "")))
+
+	assert.Contains(t, f.waitForError(), "another computer is using this pairing")
+}
+
 func TestUnreachableServerIsNamedInStatus(t *testing.T) {
 	server := httptest.NewServer(http.NotFoundHandler())
 	server.Close()
