@@ -3,8 +3,10 @@ import type { Session } from '../session';
 import { alertsResource } from './alertsResource';
 
 export async function markInboxRead(session: Session): Promise<void> {
+  const inbox = session.getResource(alertsResource, {});
+  if (!inbox.store.getState().data?.unreadCount) return;
   await markAlertsRead({ client: session.client });
-  session.getResource(alertsResource, {}).update((page) => ({
+  inbox.update((page) => ({
     ...page,
     items: page.items.map((alert) => ({ ...alert, read: true })),
     unreadCount: 0,

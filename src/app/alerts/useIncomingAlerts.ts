@@ -28,7 +28,7 @@ export function useIncomingAlerts(onAlert: (message: PushMessage) => void): void
   const handlePushMessage = useEffectEvent((message: PushMessage) => {
     // A message that the socket has not delivered is missing from the inbox too.
     if (!receivedIds.has(message.data.alertId)) {
-      session.getResource(alertsResource, {}).refreshIfRetained();
+      void session.getResource(alertsResource, {}).refresh();
     }
     receiveMessage(message);
   });

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { colors, type ColorName } from '../theme';
@@ -11,8 +11,11 @@ interface Props {
   color: ColorName;
 }
 
+/** With more points, a thick line would merge into a band. */
+const DENSE_POINT_COUNT = 100;
+
 /** The line of the means, the fill under it, and the band that reaches up to the peaks. */
-export function SeriesPaths({ series, scale, color }: Props) {
+export const SeriesPaths = memo(function SeriesPaths({ series, scale, color }: Props) {
   const gradientId = useId();
   const lastPoint = series.points.at(-1);
   if (!lastPoint) return null;
@@ -28,16 +31,16 @@ export function SeriesPaths({ series, scale, color }: Props) {
         </LinearGradient>
       </Defs>
       <Path d={buildAreaPath(segments, scale, 'baseline', 'mean')} fill={`url(#${gradientId})`} />
-      <Path d={buildAreaPath(segments, scale, 'mean', 'peak')} fill={paint} fillOpacity={0.22} />
+      <Path d={buildAreaPath(segments, scale, 'mean', 'peak')} fill={paint} fillOpacity={0.3} />
       <Path
         d={buildLinePath(segments, scale)}
         fill="none"
         stroke={paint}
-        strokeWidth={2}
+        strokeWidth={series.points.length > DENSE_POINT_COUNT ? 1.25 : 2}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
       <Circle cx={scale.toX(lastPoint.time)} cy={scale.toY(lastPoint.mean)} r={3.5} fill={paint} />
     </>
   );
-}
+});

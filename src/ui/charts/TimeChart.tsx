@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -39,7 +40,11 @@ export const CHART_HEIGHT = PLOT_HEIGHT + space.xl;
 export function TimeChart({ series, maxValue, selection, ...props }: Props) {
   const { width, onLayout } = useMeasuredWidth();
   const { from, to } = series;
-  const scale = createPlotScale({ width, height: PLOT_HEIGHT, from, to, maxValue });
+  // A stable scale spares SeriesPaths a render on each frame of a drag.
+  const scale = useMemo(
+    () => createPlotScale({ width, height: PLOT_HEIGHT, from, to, maxValue }),
+    [width, from, to, maxValue],
+  );
   const gridValues = [maxValue, maxValue / 2, 0];
   const gesture = createScrubGesture((x) => props.onSelectTime(scale.toTime(x)));
 

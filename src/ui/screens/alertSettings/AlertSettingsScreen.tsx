@@ -36,7 +36,7 @@ export function AlertSettingsScreen() {
           <RuleCard
             key={rule.type}
             savedRule={rule}
-            channels={channels}
+            statuses={channels}
             isPushDenied={isPushDenied}
           />
         ))}

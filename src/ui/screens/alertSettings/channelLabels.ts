@@ -24,8 +24,11 @@ export function getChannelState(status: ChannelStatus, isPushDenied: boolean): C
  * a token still reaches the open app.
  */
 export function describeUndeliverable(channel: Channel, state: ChannelState): string | undefined {
-  if (state === 'denied') return 'Push is off on this phone.';
+  if (state === 'denied') return 'Notifications are off on this phone.';
   if (state === 'ready' || channel === 'push') return undefined;
-  const reason = state === 'unavailable' ? 'unavailable on this server' : 'not set up yet';
+  const reason =
+    state === 'unavailable'
+      ? 'unavailable on this server'
+      : 'not set up yet. Set it up at the top of this screen';
   return `${CHANNELS[channel].label} is ${reason}.`;
 }

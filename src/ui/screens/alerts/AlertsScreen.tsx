@@ -1,13 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import Bell from 'lucide-react-native/icons/bell';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Globe from 'lucide-react-native/icons/globe';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
+import { getListErrorMessage } from '../../../api/errorMessages';
 import type { Alert } from '../../../api/generated';
 import { alertsResource } from '../../../app/alerts/alertsResource';
 import { markInboxRead } from '../../../app/alerts/inboxActions';
@@ -39,19 +40,14 @@ export function AlertsScreen({ navigation }: HomeTabProps<'Alerts'>) {
   const now = useNow();
   const rows = inbox.data && addDayTitles(inbox.data.items, now);
   const unreadCount = inbox.data?.unreadCount ?? 0;
-  const error = inbox.data ? inbox.loadMoreError : inbox.error;
 
-  // Alerts stay marked as unread while they are being looked at. If the request fails, they stay
-  // unread until the next visit.
-  useEffect(() => {
-    if (unreadCount === 0) return;
-    return navigation.addListener('blur', () => void markInboxRead(session).catch(() => {}));
-  }, [navigation, session, unreadCount]);
+  // Alerts become read when the user leaves. If that request fails, the next visit repeats it.
+  useFocusEffect(useCallback(() => () => void markInboxRead(session).catch(() => {}), [session]));
 
   return (
     <ListView
       items={rows}
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={getListErrorMessage(inbox.loadMoreError ?? inbox.error, rows !== undefined)}
       getKey={({ alert }) => alert.id}
       renderItem={(row) => <AlertRow {...row} />}
       gap={space.sm}
@@ -74,7 +70,7 @@ export function AlertsScreen({ navigation }: HomeTabProps<'Alerts'>) {
         />
       }
       onRefresh={inbox.refresh}
-      onEndReached={inbox.loadMore}
+      onEndReached={inbox.error ? undefined : inbox.loadMore}
       isLoadingMore={inbox.isLoadingMore}
     />
   );

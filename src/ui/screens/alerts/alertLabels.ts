@@ -22,13 +22,13 @@ interface AlertAppearance {
 export const ALERT_TYPES: Record<AlertType, AlertAppearance> = {
   ip_changed: {
     label: 'IP address changed',
-    condition: 'The public address is a new one',
+    condition: 'A machine gets a new public address',
     icon: Globe,
     color: 'accent',
   },
   cpu_high: {
     label: 'High CPU load',
-    condition: 'For a minute; at most every 15 minutes',
+    condition: 'Load stays high for a minute',
     icon: Cpu,
     color: 'cpu',
   },
@@ -58,13 +58,13 @@ export const ALERT_TYPES: Record<AlertType, AlertAppearance> = {
   },
   script_failed: {
     label: 'Script failed',
-    condition: 'A scheduled or triggered run fails or is missed',
+    condition: 'An automatic run fails or is missed',
     icon: CircleX,
     color: 'danger',
   },
   storage_low: {
     label: 'Storage nearly full',
-    condition: 'The startup disk is running out of space',
+    condition: 'The startup disk has little space left',
     icon: Database,
     color: 'storage',
   },

@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMachineValue } from '../../../app/hooks/useMachine';
@@ -10,6 +10,7 @@ import { useTakePhoto } from '../photos/useTakePhoto';
 import { CopyIpSheet } from '../shortcuts/CopyIpSheet';
 import { TEST_TYPE_ORDER, TEST_TYPES } from '../tests/testLabels';
 import type { TestLauncher } from '../tests/useTestLauncher';
+import { useIsNarrow } from './useIsNarrow';
 
 interface Props {
   machineId: string;
@@ -22,13 +23,11 @@ export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
   const takePhoto = useTakePhoto(machineId, onPhotoRequested);
   const isOwner = useMachineValue(machineId, ({ role }) => role === 'owner');
   const canView = useMachineValue(machineId, ({ permissions }) => permissions.canView);
-  const keyProps = { size: 'tile', variant: 'secondary', style: styles.key } as const;
 
   return (
     <View style={styles.row}>
       {canView && (
-        <RaisedButton
-          {...keyProps}
+        <ActionKey
           variant="primary"
           label="Copy IP"
           icon={Copy}
@@ -37,17 +36,31 @@ export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
       )}
       {isOwner &&
         TEST_TYPE_ORDER.map((type) => (
-          <RaisedButton
-            {...keyProps}
+          <ActionKey
             key={type}
             label={TEST_TYPES[type].label}
             icon={TEST_TYPES[type].icon}
             onPress={() => launchTest(type)}
           />
         ))}
-      <RaisedButton {...keyProps} label="Take photo" icon={Camera} onPress={takePhoto} />
+      <ActionKey label="Take photo" icon={Camera} onPress={takePhoto} />
       {isCopyIpOpen && <CopyIpSheet machineId={machineId} onClose={() => setIsCopyIpOpen(false)} />}
     </View>
+  );
+}
+
+function ActionKey({ label, ...props }: ComponentProps<typeof RaisedButton>) {
+  // When some labels need two lines, all take two, so that the icons stay level.
+  const isNarrow = useIsNarrow();
+  return (
+    <RaisedButton
+      size="tile"
+      variant="secondary"
+      label={isNarrow ? label.replace(' ', '\n') : label}
+      accessibilityLabel={label}
+      style={styles.key}
+      {...props}
+    />
   );
 }
 

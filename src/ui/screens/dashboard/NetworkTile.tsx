@@ -25,7 +25,7 @@ export function NetworkTile({ machineId }: TileProps) {
       detail={{ machineId, topic: 'network' }}
     >
       <View style={styles.download}>
-        <Icon icon={ArrowDown} size={18} />
+        <Icon icon={ArrowDown} size={17} />
         <View style={styles.value}>
           <ReadingValue quantity={downKbps === null ? null : toNetworkRate(downKbps)} />
         </View>
@@ -36,6 +36,6 @@ export function NetworkTile({ machineId }: TileProps) {
 }
 
 const styles = StyleSheet.create({
-  download: { flexDirection: 'row', alignItems: 'center', marginLeft: -2 },
+  download: { flexDirection: 'row', alignItems: 'center', marginLeft: -3 },
   value: { flex: 1 },
 });

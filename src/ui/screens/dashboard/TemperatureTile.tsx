@@ -4,12 +4,7 @@ import type { TempLevel } from '../../../api/generated';
 import { useCapabilities } from '../../../app/readings/useCapabilities';
 import { useSnapshotValue } from '../../../app/readings/useSnapshotValue';
 import { formatQuantity, toCelsius } from '../../format';
-import {
-  getTempLevelNumber,
-  NO_READING,
-  TEMP_LEVEL_ORDER,
-  TEMP_LEVELS,
-} from '../readings/readingLabels';
+import { describeTempLevelRank, NO_READING, TEMP_LEVELS } from '../readings/readingLabels';
 import { ReadingValue } from '../readings/ReadingValue';
 import { TemperatureMeter } from '../readings/TemperatureMeter';
 import { Tile, TileCaption, type TileProps } from './Tile';
@@ -20,7 +15,7 @@ function describeTemperature(level: TempLevel | null, tempC: number | null) {
   if (tempC !== null) return { quantity: toCelsius(tempC), caption: label };
   return {
     quantity: { value: label, unit: '' },
-    caption: `Level ${getTempLevelNumber(level)} of ${TEMP_LEVEL_ORDER.length}`,
+    caption: describeTempLevelRank(level),
   };
 }
 

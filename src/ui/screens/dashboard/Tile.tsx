@@ -9,6 +9,7 @@ import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import type { StackParams } from '../../navigation/routes';
 import { space, type ColorName } from '../../theme';
+import { useIsNarrow } from './useIsNarrow';
 
 export interface TileProps {
   machineId: string;
@@ -29,11 +30,12 @@ interface Props {
 
 export function Tile({ title, icon, color, summary, detail, note, isWide, children }: Props) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Card
       accessibilityLabel={`${title}: ${summary}`}
       onPress={() => navigation.navigate('Detail', detail)}
-      style={[tileStyles.tile, isWide && tileStyles.wide]}
+      style={[tileStyles.tile, isWide && tileStyles.wide, isNarrow && styles.narrow]}
     >
       <View style={styles.header}>
         <Icon icon={icon} color={color} size={16} />
@@ -84,6 +86,7 @@ export const tileStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  narrow: { paddingHorizontal: space.sm + 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   text: { flex: 1 },
   caption: {

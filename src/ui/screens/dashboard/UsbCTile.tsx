@@ -1,6 +1,8 @@
 import Usb from 'lucide-react-native/icons/usb';
 
+import { getPercentage } from '../../../app/readings/metrics';
 import { useSnapshotValue } from '../../../app/readings/useSnapshotValue';
+import { MeterBar } from '../../components/MeterBar';
 import { formatReading, toVolts, toWatts } from '../../format';
 import { ReadingValue } from '../readings/ReadingValue';
 import { Tile, TileCaption, type TileProps } from './Tile';
@@ -17,6 +19,7 @@ export function UsbCTile({ machineId }: TileProps) {
       detail={{ machineId, topic: 'power' }}
     >
       <ReadingValue quantity={usbc ? toWatts(usbc.watts) : null} />
+      <MeterBar percent={usbc ? getPercentage(usbc.watts, usbc.maxWatts) : null} color="accent" />
       <TileCaption text={caption} />
     </Tile>
   );

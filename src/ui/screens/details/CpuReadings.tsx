@@ -1,10 +1,12 @@
 import type { AppCpu } from '../../../api/generated';
-import { RowGroup } from '../../components/RowGroup';
+import { Card } from '../../components/Card';
 import { ValueRow } from '../../components/rows/ValueRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { formatNumber, formatReading, toCelsius } from '../../format';
+import { space } from '../../theme';
 import type { AppBar } from '../readings/AppBars';
-import { NO_READING, TEMP_LEVELS } from '../readings/readingLabels';
+import { describeTempLevelRank, NO_READING, TEMP_LEVELS } from '../readings/readingLabels';
+import { TemperatureMeter } from '../readings/TemperatureMeter';
 import { AppsSection } from './AppsSection';
 import { CoreBars } from './CoreBars';
 import type { ReadingsProps } from './readingsProps';
@@ -15,18 +17,20 @@ function toCpuBar({ name, cpuPct }: AppCpu): AppBar {
 
 export function CpuReadings({ machine, snapshot }: ReadingsProps) {
   const { corePcts, topCpuApps, tempLevel, tempC } = snapshot;
+  const rankText = tempLevel ? describeTempLevelRank(tempLevel) : '';
   return (
     <>
       <SectionTitle title="Per core" />
       <CoreBars corePcts={corePcts} />
       <AppsSection title="Busiest apps" apps={topCpuApps.map(toCpuBar)} color="cpu" />
       <SectionTitle title="Temperature" />
-      <RowGroup>
-        <ValueRow label="Level" value={tempLevel ? TEMP_LEVELS[tempLevel].label : NO_READING} />
-        {machine.helperInstalled && (
-          <ValueRow label="Sensor" value={formatReading(tempC, toCelsius)} />
-        )}
-      </RowGroup>
+      <Card style={{ paddingTop: space.xs }}>
+        <ValueRow
+          label={tempLevel ? TEMP_LEVELS[tempLevel].label : NO_READING}
+          value={machine.helperInstalled ? formatReading(tempC, toCelsius) : rankText}
+        />
+        <TemperatureMeter level={tempLevel} />
+      </Card>
     </>
   );
 }

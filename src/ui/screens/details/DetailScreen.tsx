@@ -6,6 +6,7 @@ import { useSnapshotValue } from '../../../app/readings/useSnapshotValue';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { joinDetails } from '../../format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { CurrentReadings } from '../readings/CurrentReadings';
 import { ReadingsAgeBanner } from '../readings/ReadingsAgeBanner';
@@ -20,7 +21,7 @@ export function DetailScreen({ route }: StackScreenProps<'Detail'>) {
   const topic = DETAIL_TOPICS[route.params.topic];
   const session = useSession();
   const subtitle = useMachineValue(machineId, (machine) =>
-    [machine.name, topic.describeHardware?.(machine)].filter(Boolean).join(' · '),
+    joinDetails(machine.name, topic.describeHardware?.(machine)),
   );
 
   return (

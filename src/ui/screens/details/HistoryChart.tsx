@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -25,10 +26,12 @@ const CARD_HEIGHT = 340;
 export function HistoryChart({ machineId, metric, range }: Props) {
   const params = { machineId, metric, range };
   const { data, error, refresh } = useResource(metricHistoryResource, params);
+  const chart = useMemo(
+    () => data && { series: buildHistorySeries(data), markers: buildMarkers(data) },
+    [data],
+  );
 
-  if (data) {
-    return <ChartCard {...params} series={buildHistorySeries(data)} markers={buildMarkers(data)} />;
-  }
+  if (chart) return <ChartCard {...params} {...chart} />;
   if (!error) return <ChartSkeleton />;
   return (
     <Card style={[styles.card, styles.error]}>

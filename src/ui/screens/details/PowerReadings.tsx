@@ -1,14 +1,24 @@
 import type { Battery, UsbC } from '../../../api/generated';
+import { useNow } from '../../../app/hooks/useNow';
+import { getBootTime } from '../../../app/readings/metrics';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/RowGroup';
 import { ValueRow } from '../../components/rows/ValueRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { formatPercent, formatReading, formatUptime, toVolts, toWatts } from '../../format';
+import {
+  formatDay,
+  formatPercent,
+  formatReading,
+  formatUptime,
+  toVolts,
+  toWatts,
+} from '../../format';
 import { describePowerSource, formatTimeLeft, NO_READING } from '../readings/readingLabels';
 import type { ReadingsProps } from './readingsProps';
 
 export function PowerReadings({ machine, snapshot }: ReadingsProps) {
   const { battery, usbc, powerW, uptimeSec } = snapshot;
+  const now = useNow();
   const canUseHelper = machine.role === 'owner' && machine.chip === 'apple';
   return (
     <>
@@ -27,8 +37,11 @@ export function PowerReadings({ machine, snapshot }: ReadingsProps) {
           label="Uptime"
           value={uptimeSec === null ? NO_READING : formatUptime(uptimeSec)}
         />
+        {uptimeSec !== null && (
+          <ValueRow label="Started" value={formatDay(getBootTime(snapshot.at, uptimeSec), now)} />
+        )}
         <ValueRow label="System" value={machine.osName} />
-        <ValueRow label="Hostdeck" value={machine.agentVersion} />
+        <ValueRow label="Hostdeck version" value={machine.agentVersion} />
       </RowGroup>
       {canUseHelper && !machine.helperInstalled && (
         <Banner

@@ -19,7 +19,12 @@ import { describeFailure, WAITING_MESSAGE } from '../readings/describeFailure';
 
 function describeRequest(request: Photo, isMachineOnline: boolean) {
   if (!isRunActive(request)) {
-    return { title: 'No photo was taken', message: describeFailure(request.failure) };
+    // A request that is cancelled on a phone is deleted, so this failure comes from the computer.
+    const isDeclined = request.failure === 'cancelled';
+    const message = isDeclined
+      ? 'It was declined at the computer.'
+      : describeFailure(request.failure);
+    return { title: 'No photo was taken', message };
   }
   if (!isMachineOnline) return { title: 'Waiting for the computer', message: WAITING_MESSAGE };
   return { title: 'Taking a photo', message: 'The computer shows a notice first.' };

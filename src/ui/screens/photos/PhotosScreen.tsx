@@ -6,7 +6,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
+import { getListErrorMessage } from '../../../api/errorMessages';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
 import { usePagedResource } from '../../../app/hooks/useResource';
@@ -25,7 +25,7 @@ import { PhotoRequestCard } from './PhotoRequestCard';
 import { useTakePhoto } from './useTakePhoto';
 
 const HOW_TO_TURN_ON =
-  'They can only be turned on at the computer, under Settings in its Hostdeck menu.';
+  'For privacy, they can only be turned on at the computer, under Settings in its Hostdeck menu.';
 
 export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
   const { machineId } = route.params;
@@ -37,7 +37,6 @@ export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
 
   const photos = list.data?.items.filter(isStoredPhoto);
   const requests = listOpenRequests(list.data?.items ?? []);
-  const error = list.data ? list.loadMoreError : list.error;
   const hasPhotos = Boolean(photos?.length);
   const showsOffBanner = hasPhotos && !isEnabled;
   const takePhotoAction = { label: 'Take photo', icon: Camera, onPress: takePhoto };
@@ -72,7 +71,7 @@ export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
       <ListView
         items={photos}
         columnCount={2}
-        errorMessage={error && getErrorMessage(error)}
+        errorMessage={getListErrorMessage(list.loadMoreError ?? list.error, photos !== undefined)}
         getKey={({ id }) => id}
         renderItem={(photo) => (
           <PhotoCell
@@ -85,7 +84,7 @@ export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
         skeleton={<PhotoGridSkeleton />}
         empty={empty}
         onRefresh={list.refresh}
-        onEndReached={list.loadMore}
+        onEndReached={list.error ? undefined : list.loadMore}
         isLoadingMore={list.isLoadingMore}
       />
     </Screen>

@@ -59,6 +59,7 @@ export function ZoomableView({ width, height, onZoomChange, children }: Props) {
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .maxDistance(16)
     .onStart(({ x, y }) => {

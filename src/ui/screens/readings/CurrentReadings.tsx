@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsMachineOnline } from '../../../app/hooks/useMachine';
-import { dimmedOpacity, space } from '../../theme';
+import { space } from '../../theme';
 
 interface Props {
   machineId: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+/** Higher than the opacity of a disabled control, because these values must stay legible. */
+export const STALE_OPACITY = 0.7;
 
 /** A group of readings from the latest snapshot, dimmed while the machine is offline. */
 export function CurrentReadings({ machineId, style, children }: Props) {
@@ -22,5 +25,5 @@ export function CurrentReadings({ machineId, style, children }: Props) {
 
 const styles = StyleSheet.create({
   group: { gap: space.md },
-  dimmed: { opacity: dimmedOpacity },
+  dimmed: { opacity: STALE_OPACITY },
 });

@@ -1,25 +1,30 @@
-import { MISSING_VALUE, type Quantity } from '../../format';
+import { StyleSheet, View } from 'react-native';
+
 import { Text } from '../../components/Text';
+import { MISSING_VALUE, type Quantity } from '../../format';
 
 interface Props {
   /** Null when the reading could not be taken. */
   quantity: Quantity | null;
-  variant?: 'reading' | 'title' | 'display';
+  variant?: 'reading' | 'title';
 }
 
-/** A large figure followed by its unit in small type. */
+/** A large figure followed by its unit, which moves to the next line whole when it does not fit. */
 export function ReadingValue({ quantity, variant = 'reading' }: Props) {
   return (
-    <Text variant={variant} color={quantity ? 'text' : 'textMuted'} tabular>
-      {quantity?.value ?? MISSING_VALUE}
+    <View accessible style={styles.row}>
+      <Text variant={variant} color={quantity ? 'text' : 'textMuted'} tabular>
+        {quantity?.value ?? MISSING_VALUE}
+      </Text>
       {quantity?.unit ? (
-        <Text variant="caption" weight="medium" color="textMuted" style={UNIT_STYLE}>
-          {` ${quantity.unit}`}
+        <Text variant="caption" weight="medium" color="textMuted">
+          {quantity.unit}
         </Text>
       ) : null}
-    </Text>
+    </View>
   );
 }
 
-/** Nested text with a line height of its own would shrink the line of the figure on Android. */
-const UNIT_STYLE = { lineHeight: undefined, letterSpacing: 0 };
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+});

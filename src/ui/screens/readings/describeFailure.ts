@@ -2,7 +2,7 @@ import type { CommandFailure } from '../../../api/generated';
 import { COMMAND_EXPIRY_MINUTES } from '../../../app/runs/runState';
 
 const FAILURE_MESSAGES: Record<CommandFailure, string> = {
-  cancelled: 'It was cancelled, or declined at the computer.',
+  cancelled: 'It was cancelled before it started.',
   interrupted: 'Hostdeck on the computer restarted before it finished.',
   lost: 'The computer went offline before it finished.',
   not_delivered: `The computer did not come online within ${COMMAND_EXPIRY_MINUTES} minutes.`,

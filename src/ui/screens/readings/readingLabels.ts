@@ -50,3 +50,7 @@ export function formatTimeLeft({ externalPower, minutesRemaining }: Battery): st
 export function getTempLevelNumber(level: TempLevel): number {
   return TEMP_LEVEL_ORDER.indexOf(level) + 1;
 }
+
+export function describeTempLevelRank(level: TempLevel): string {
+  return `Level ${getTempLevelNumber(level)} of ${TEMP_LEVEL_ORDER.length}`;
+}

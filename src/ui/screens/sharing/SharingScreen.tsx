@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
+import { getListErrorMessage } from '../../../api/errorMessages';
 import type { Share } from '../../../api/generated';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
@@ -61,7 +61,7 @@ export function SharingScreen({ route }: StackScreenProps<'Sharing'>) {
     >
       <ListView
         items={rows}
-        errorMessage={!shares && error ? getErrorMessage(error) : undefined}
+        errorMessage={getListErrorMessage(error, rows !== undefined)}
         getKey={({ share }) => share.id}
         renderItem={({ share, sectionTitle }) => (
           <View style={styles.row}>

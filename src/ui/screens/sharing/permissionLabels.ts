@@ -17,13 +17,13 @@ export const PERMISSIONS: PermissionAppearance[] = [
   {
     name: 'canRun',
     label: 'Run scripts',
-    description: 'Any script, with the output of their own runs',
+    description: 'And read the output of their own runs',
     icon: Play,
   },
   {
     name: 'canPhoto',
     label: 'Take photos',
-    description: 'With the camera, always after an on-screen notice',
+    description: 'The computer shows a notice each time',
     icon: Camera,
   },
 ];

@@ -23,17 +23,18 @@ export function ActiveTestCard({ machineId, onPress }: Props) {
   if (!test) return null;
 
   const { label, icon, color } = TEST_TYPES[test.type];
+  const title = `${label} in progress`;
   const state = describeTestState(test);
   return (
     <Card
-      accessibilityLabel={`${label} in progress: ${state}`}
+      accessibilityLabel={`${title}: ${state}`}
       onPress={() => onPress(test)}
       style={styles.card}
     >
       <View style={styles.row}>
         <IconTile tinted icon={icon} color={color} />
         <View style={styles.texts}>
-          <Text variant="subheading">{label}</Text>
+          <Text weight="semibold">{title}</Text>
           <Text variant="caption" color="textMuted">
             {state}
           </Text>

@@ -68,7 +68,7 @@ export function listTestStats(test: TestReport): Stat[] {
 export function describeTestState(test: TestReport): string {
   switch (test.state) {
     case 'queued':
-      return 'Waiting for the computer';
+      return 'Waiting';
     case 'sent':
       return 'Starting';
     case 'running':
