@@ -40,6 +40,7 @@ export class DevServer {
       CONTROL_ADDRESS: `127.0.0.1:${options.controlPort}`,
       PHOTO_DIRECTORY: options.photoDirectory,
       JWT_SECRET: this.jwtSecret,
+      DATABASE_POOL_SIZE: '6',
     };
     const command = path.join(options.binaryDirectory, 'devserver');
     const child = new ManagedProcess(command, [], env, options.onLine);

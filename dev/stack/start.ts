@@ -55,7 +55,7 @@ function startAgent(binaryDirectory: string, serverUrl: string): void {
 async function runExpo(): Promise<void> {
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', ...process.argv.slice(2)],
+    [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2), 'dev'],
     {
       cwd: ROOT_DIRECTORY,
       env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_PORT: String(port) },

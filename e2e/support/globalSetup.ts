@@ -6,7 +6,7 @@ import getPort from 'get-port';
 import sirv from 'sirv';
 
 import { buildBinaries } from '../../dev/stack/buildBinaries';
-import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { assertGoInstalled, assertPostgresReachable } from '../../dev/stack/prerequisites';
 import { TEST_DATABASE_URL } from './database';
 
@@ -22,10 +22,10 @@ export default async function setUpSuite(): Promise<void> {
 }
 
 function exportWebApp(): string {
-  const outputDirectory = path.join(LOCAL_DIRECTORY, 'web');
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/dist');
   execFileSync(
     'npx',
-    ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
     { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
   return outputDirectory;
