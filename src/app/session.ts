@@ -175,7 +175,7 @@ export class Session {
     this.networkState = state;
     if (!state.isConnected) this.connection.recordOffline();
     // A socket that was opened on the previous network would only fail after its timeout.
-    else if (hasChanged && this.isActive) this.reconnect();
+    if (hasChanged && this.isActive) this.reconnect();
   }
 
   private reconnect(): void {

@@ -124,6 +124,22 @@ describe('background', () => {
   });
 });
 
+test('a guest’s cached readings go when the view permission is withdrawn', async () => {
+  const relay = createRelay();
+  const { id: machineId } = relay.machines.addShared();
+  relay.readings.publish(machineId);
+  const app = await renderApp({ relay });
+  await app.navigate('Machine', { machineId });
+  await app.restart();
+  const getMachineKeys = () => getCacheKeys(app).filter((key) => key.includes(machineId));
+  expect(getMachineKeys()).not.toEqual([]);
+
+  const permissions = { canView: false, canRun: true, canPhoto: false };
+  await actAndFlush(() => relay.machines.update(machineId, { permissions }));
+
+  expect(getMachineKeys()).toEqual([]);
+});
+
 test('a late response does not undo a newer event', async () => {
   const { relay, machine, emit } = await renderWithMachine();
   const releaseResponse = relay.hold('GET /machines');

@@ -1,4 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useUnreadAlertCount } from '../../app/alerts/useUnreadAlertCount';
 import { OfflineBanner } from '../components/OfflineBanner';
@@ -14,12 +15,13 @@ import type { HomeTabParams } from './routes';
 const Tab = createMaterialTopTabNavigator<HomeTabParams>();
 
 export function HomeTabs() {
+  const isMotionReduced = useReducedMotion();
   const unreadAlertCount = useUnreadAlertCount();
   return (
     <>
       <ScreenHeader large title="Hostdeck" actions={<AddMachineButton />} />
       <Tab.Navigator
-        screenOptions={{ lazy: true }}
+        screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
         tabBar={(props) => (
           <>
             <TopTabBar {...props} badges={{ Alerts: unreadAlertCount }} />

@@ -1,4 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useMachineValue } from '../../app/hooks/useMachine';
 import { OfflineBanner } from '../components/OfflineBanner';
@@ -15,6 +16,7 @@ const Tab = createMaterialTopTabNavigator<MachineTabParams>();
 
 export function MachineTabs({ route }: StackScreenProps<'Machine'>) {
   const { machineId } = route.params;
+  const isMotionReduced = useReducedMotion();
   const isListed = useMachineValue(machineId, () => true);
   if (!isListed) return <MissingMachine />;
 
@@ -23,7 +25,7 @@ export function MachineTabs({ route }: StackScreenProps<'Machine'>) {
     <>
       <MachineHeader machineId={machineId} />
       <Tab.Navigator
-        screenOptions={{ lazy: true }}
+        screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
         backBehavior="none"
         tabBar={(props) => (
           <>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Favorite, Machine } from '../../../api/generated';
 import { useIsOffline } from '../../../app/hooks/useConnection';
@@ -12,12 +12,21 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useBusyAction } from '../../components/useBusyAction';
 import { useControlScale } from '../../components/useControlScale';
-import { colors, maxControlFontScale, space, type ColorName } from '../../theme';
+import { colors, maxControlFontScale, screenMargin, space, type ColorName } from '../../theme';
 import { useRunScript } from '../runs/useRunScript';
 import type { Shortcuts } from '../shortcuts/useShortcuts';
 import { describeFavorite, type TileState } from './describeFavorite';
 
-export const TILE_HEIGHT = 120;
+export const COLUMN_COUNT = 2;
+export const TILE_GAP = space.md;
+export const TILE_HEIGHT = 116;
+
+/** The key sizes itself around its content, so the content needs an explicit size. */
+function useTileSize() {
+  const gridWidth = useWindowDimensions().width - 2 * screenMargin;
+  const width = (gridWidth - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;
+  return { width, height: TILE_HEIGHT * useControlScale() };
+}
 
 type Palette = Record<'face' | 'edge' | 'title' | 'detail', ColorName>;
 
@@ -48,7 +57,7 @@ export function FavoriteTile(props: Props) {
 function Tile({ favorite, machine, shortcuts }: Props & { machine: Machine }) {
   const navigation = useNavigation();
   const runScript = useRunScript();
-  const scale = useControlScale();
+  const size = useTileSize();
   const isPhoneOffline = useIsOffline();
   const now = useNow();
   const { kind, machineId, script } = favorite;
@@ -80,12 +89,12 @@ function Tile({ favorite, machine, shortcuts }: Props & { machine: Machine }) {
       accessibilityLabel={`${title}, ${machine.name}, ${status}`}
       faceColor={colors[palette.face]}
       edgeColor={colors[palette.edge]}
-      height={TILE_HEIGHT * scale}
+      {...size}
       busy={isBusy}
       onPress={invokeAction}
       onLongPress={openFavorite}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, size]}>
         <View style={styles.header}>
           {isBusy || state === 'running' ? (
             <Spinner color={palette.title} size={20} />
@@ -106,7 +115,7 @@ function Tile({ favorite, machine, shortcuts }: Props & { machine: Machine }) {
           >
             {title}
           </Text>
-          <Text {...detailProps} tabular>
+          <Text {...detailProps} tabular ellipsizeMode="middle">
             {status}
           </Text>
         </View>
@@ -116,7 +125,7 @@ function Tile({ favorite, machine, shortcuts }: Props & { machine: Machine }) {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', height: '100%', justifyContent: 'space-between', padding: space.md },
+  content: { justifyContent: 'space-between', padding: space.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   machineName: { flex: 1, textAlign: 'right' },
 });

@@ -13,11 +13,8 @@ import { ListView } from '../../components/ListView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { HomeTabProps } from '../../navigation/routes';
-import { space } from '../../theme';
 import { useShortcuts } from '../shortcuts/useShortcuts';
-import { FavoriteTile, TILE_HEIGHT } from './FavoriteTile';
-
-const COLUMN_COUNT = 2;
+import { COLUMN_COUNT, FavoriteTile, TILE_GAP, TILE_HEIGHT } from './FavoriteTile';
 
 function SkeletonGrid() {
   return (
@@ -45,6 +42,7 @@ export function FavoritesScreen({ navigation }: HomeTabProps<'Favorites'>) {
         items={tiles}
         errorMessage={getListErrorMessage(error, tiles !== undefined)}
         columnCount={COLUMN_COUNT}
+        gap={TILE_GAP}
         getKey={(favorite) => favorite.id}
         renderItem={(favorite) => <FavoriteTile favorite={favorite} shortcuts={shortcuts} />}
         onRefresh={refresh}
@@ -69,6 +67,6 @@ export function FavoritesScreen({ navigation }: HomeTabProps<'Favorites'>) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexDirection: 'row', gap: space.md },
+  skeleton: { flexDirection: 'row', gap: TILE_GAP },
   skeletonColumn: { flex: 1 },
 });

@@ -26,7 +26,15 @@ interface Context {
   now: Date;
 }
 
-function getRunTileState({ state, endReason }: Run): TileState {
+/** A success is highlighted for this long, and a failure until the next run. */
+const RECENT_SUCCESS_MS = 12 * 3_600_000;
+
+const getLastChangeTime = (run: Run) => Date.parse(run.finishedAt ?? run.createdAt);
+
+function getRunTileState(run: Run, now: Date): TileState {
+  const { state, endReason } = run;
+  const isRecent = now.getTime() - getLastChangeTime(run) < RECENT_SUCCESS_MS;
+  if (state === 'succeeded' && !isRecent) return 'idle';
   if (endReason === 'stopped' || endReason === 'cancelled') return 'idle';
   if (state === 'sent') return 'queued';
   return state === 'expired' ? 'failed' : state;
@@ -40,9 +48,13 @@ function describeScript({ name, lastRun }: Script, { isPhoneOffline, now }: Cont
   if (!lastRun) return { state: 'idle', icon: Play, title: name, status: 'Tap to run' };
 
   const { label, icon } = describeRunStatus(lastRun);
-  const age = formatTimeAgo(lastRun.finishedAt ?? lastRun.createdAt, now);
-  const status = isRunActive(lastRun) ? label : `${label} ${age}`;
-  return { state: getRunTileState(lastRun), icon, title: name, status };
+  const state = getRunTileState(lastRun, now);
+  const age = formatTimeAgo(getLastChangeTime(lastRun), now);
+  if (state === 'idle') {
+    const status = `${lastRun.state === 'succeeded' ? 'Ran' : label} ${age}`;
+    return { state, icon: Play, title: name, status };
+  }
+  return { state, icon, title: name, status: isRunActive(lastRun) ? label : `${label} ${age}` };
 }
 
 function describeAddress(kind: AddressKind, { machine }: Context): TileContent {

@@ -21,6 +21,7 @@ import { AddressChips } from './AddressChips';
 import { BatteryPill, GuestPill } from './MachinePills';
 import { MachineStatus } from './MachineStatus';
 import { SummaryMeters } from './SummaryMeters';
+import { useIsNarrow } from './useIsNarrow';
 
 const KINDS = {
   desktop: { label: 'Desktop', icon: Monitor },
@@ -51,6 +52,7 @@ export function MachineCard({ machineId, shortcuts }: Props) {
   const navigation = useNavigation();
   const machine = useMachine(machineId);
   const now = useNow();
+  const isNarrow = useIsNarrow();
   if (!machine) return null;
 
   const { name, summary, role, permissions } = machine;
@@ -77,7 +79,7 @@ export function MachineCard({ machineId, shortcuts }: Props) {
             onPress={openMachine}
             style={styles.heading}
           >
-            <IconTile icon={kind.icon} color={isOnline ? 'accent' : 'textMuted'} />
+            {!isNarrow && <IconTile icon={kind.icon} color={isOnline ? 'accent' : 'textMuted'} />}
             <View style={styles.titles}>
               <Text variant="subheading" numberOfLines={2}>
                 {name}

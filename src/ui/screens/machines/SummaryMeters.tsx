@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { formatPercent } from '../../format';
 import { space, type ColorName } from '../../theme';
 import { getBatteryAppearance } from './MachinePills';
+import { useIsNarrow } from './useIsNarrow';
 
 const HIGH_USAGE_PCT = 90;
 
@@ -43,12 +44,13 @@ interface Props {
 
 export function SummaryMeters({ summary, showsBattery }: Props) {
   const { batteryPct, charging } = summary;
+  const memoryLabel = useIsNarrow() ? 'RAM' : 'Memory';
   const hasBatteryMeter = showsBattery && batteryPct !== null;
   return (
     <View style={styles.rows}>
       <View style={styles.row}>
         <UsageMeter label="CPU" percent={summary.cpuPct} color="cpu" />
-        <UsageMeter label="Memory" percent={summary.memUsedPct} color="memory" />
+        <UsageMeter label={memoryLabel} percent={summary.memUsedPct} color="memory" />
         {!hasBatteryMeter && (
           <UsageMeter label="Disk" percent={summary.storageUsedPct} color="storage" />
         )}

@@ -2,16 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { RESET_CODE } from '../../../../dev/relay/accountRoutes';
 import { createRelay } from '../../../../dev/relay/createRelay';
-import { fillField, pressButton } from '../../../support/interactions';
+import { fillField } from '../../../support/fillField';
+import { pressControl } from '../../../support/pressControl';
 import { renderApp } from '../../../support/renderApp';
 
 describe('Create account', () => {
   async function submitAccount({ email = 'kim@example.com', password = 'long enough' } = {}) {
-    await pressButton('Create account');
+    await pressControl('Create account');
     await fillField('Name', ' Kim ');
     await fillField('E-mail', email);
     await fillField('Password', password);
-    await pressButton('Create account');
+    await pressControl('Create account');
   }
 
   test('signs the new account in', async () => {
@@ -40,7 +41,7 @@ describe('Create account', () => {
     relay.account.serverInfo.signupEnabled = false;
     await renderApp({ relay, signedIn: false });
 
-    await pressButton('Create account');
+    await pressControl('Create account');
 
     expect(await screen.findByText('Sign-up is closed')).toBeVisible();
   });
@@ -49,11 +50,11 @@ describe('Create account', () => {
 describe('Reset password', () => {
   async function submitReset(code) {
     await fillField('E-mail', 'robin@example.com');
-    await pressButton('Forgot password?');
-    await pressButton('Send code');
+    await pressControl('Forgot password?');
+    await pressControl('Send code');
     await fillField('Code from the e-mail', code);
     await fillField('New password', 'a new password');
-    await pressButton('Set password and sign in');
+    await pressControl('Set password and sign in');
   }
 
   test('sets the password and signs in', async () => {
@@ -78,7 +79,7 @@ describe('Reset password', () => {
     relay.account.serverInfo.passwordResetAvailable = false;
     await renderApp({ relay, signedIn: false });
 
-    await pressButton('Forgot password?');
+    await pressControl('Forgot password?');
 
     expect(await screen.findByText('No e-mail on this server')).toBeVisible();
   });
@@ -99,7 +100,7 @@ describe('failed start', () => {
   test('restores the session on Retry', async () => {
     await renderApp({ prepare: failFirstRead });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('No machines yet')).toBeVisible();
   });
@@ -107,7 +108,7 @@ describe('failed start', () => {
   test('can discard the unreadable session', async () => {
     await renderApp({ prepare: failFirstRead });
 
-    await pressButton('Sign in again instead');
+    await pressControl('Sign in again instead');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   });

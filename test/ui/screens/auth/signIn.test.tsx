@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../../dev/platform/createFakePushService';
 import { createRelay } from '../../../../dev/relay/createRelay';
-import { fillField, pressButton } from '../../../support/interactions';
+import { fillField } from '../../../support/fillField';
+import { pressControl } from '../../../support/pressControl';
 import { actAndFlush, renderApp } from '../../../support/renderApp';
 
 async function submitSignIn(email = 'robin@example.com', password = 'correct horse') {
   await fillField('E-mail', email);
   await fillField('Password', password);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 }
 
 test('opens Machines for an address with capitals and spaces', async () => {
@@ -46,7 +47,7 @@ test('keeps the token in the secure storage only', async () => {
 test('shows errors at empty fields and sends nothing', async () => {
   const { relay } = await renderApp({ signedIn: false });
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByText('Enter your e-mail address')).toBeVisible();
   expect(screen.getByText('Enter your password')).toBeVisible();
@@ -77,7 +78,7 @@ test('ignores a second press while the request is pending', async () => {
   await renderApp({ relay, signedIn: false });
 
   await submitSignIn();
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(relay.getRequests('POST /auth/signin')).toHaveLength(1);
 });
@@ -95,7 +96,7 @@ test('asks for the server address when the build has no default', async () => {
 
 test('offers the last server again after the session has ended', async () => {
   const app = await renderApp({ signedIn: false });
-  await pressButton('Server, relay.test');
+  await pressControl('Server, relay.test');
   await fillField('Server address', 'Home.Example.com/');
   await submitSignIn();
   await screen.findByText('No machines yet');

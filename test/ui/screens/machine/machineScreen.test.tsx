@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRelay } from '../../../../dev/relay/createRelay';
-import { fillField, pressButton } from '../../../support/interactions';
+import { fillField } from '../../../support/fillField';
+import { pressControl } from '../../../support/pressControl';
 import { actAndFlush, renderApp } from '../../../support/renderApp';
 
 async function openMachine({ isShared = false, ...values } = {}) {
   const relay = createRelay();
   const machine = isShared ? relay.machines.addShared(values) : relay.machines.add(values);
   const app = await renderApp({ relay });
-  await pressButton(new RegExp(`^${machine.name}, Desktop`));
+  await pressControl(new RegExp(`^${machine.name}, Desktop`));
   return { ...app, machine };
 }
 
 async function chooseMenuItem(label) {
-  await pressButton('Machine menu');
-  await pressButton(label);
+  await pressControl('Machine menu');
+  await pressControl(label);
 }
 
 describe('watch', () => {
@@ -48,9 +49,9 @@ describe('rename', () => {
     await chooseMenuItem('Rename');
 
     await fillField('Name', '  Edit suite ');
-    await pressButton('Save');
+    await pressControl('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Edit suite' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Edit suite' })).toBeOnTheScreen();
   });
 
   test('refuses an empty name', async () => {
@@ -58,9 +59,9 @@ describe('rename', () => {
     await chooseMenuItem('Rename');
 
     await fillField('Name', '  ');
-    await pressButton('Save');
+    await pressControl('Save');
 
-    expect(await screen.findByText('Enter a name')).toBeVisible();
+    expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
   });
 
   test('keeps the draft after a failed save', async () => {
@@ -69,9 +70,9 @@ describe('rename', () => {
     await chooseMenuItem('Rename');
 
     await fillField('Name', 'Edit suite');
-    await pressButton('Save');
+    await pressControl('Save');
 
-    expect(await screen.findByText('The server had a problem. Try again.')).toBeVisible();
+    expect(await screen.findByText('The server had a problem. Try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Edit suite');
   });
 });
@@ -80,18 +81,18 @@ describe('removal', () => {
   test('deletes after a confirmation that names the machine', async () => {
     await openMachine();
     await chooseMenuItem('Delete machine');
-    expect(screen.getByText('Delete Studio?')).toBeVisible();
+    expect(screen.getByText('Delete Studio?')).toBeOnTheScreen();
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
-    expect(await screen.findByText('No machines yet')).toBeVisible();
+    expect(await screen.findByText('No machines yet')).toBeOnTheScreen();
   });
 
   test('deletes nothing on Cancel', async () => {
     const { relay } = await openMachine();
     await chooseMenuItem('Delete machine');
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(relay.getRequests('DELETE /machines/{id}')).toEqual([]);
   });
@@ -100,9 +101,9 @@ describe('removal', () => {
     const { relay, machine } = await openMachine({ isShared: true });
     await chooseMenuItem('Leave machine');
 
-    await pressButton('Leave');
+    await pressControl('Leave');
 
-    expect(await screen.findByText('No machines yet')).toBeVisible();
+    expect(await screen.findByText('No machines yet')).toBeOnTheScreen();
     expect(relay.getRequests('DELETE /shares/{id}')[0].path).toEqual({ id: machine.shareId });
   });
 
@@ -111,8 +112,8 @@ describe('removal', () => {
 
     await actAndFlush(() => relay.machines.remove(machine.id));
 
-    expect(screen.getByText('No machines yet')).toBeVisible();
-    expect(screen.getByText('Family room is no longer shared with you')).toBeVisible();
+    expect(screen.getByText('No machines yet')).toBeOnTheScreen();
+    expect(screen.getByText('Family room is no longer shared with you')).toBeOnTheScreen();
   });
 
   test('closes the screen when the removal happened in the background', async () => {
@@ -122,7 +123,7 @@ describe('removal', () => {
 
     await app.setForeground(true);
 
-    expect(screen.getByText('No machines yet')).toBeVisible();
+    expect(screen.getByText('No machines yet')).toBeOnTheScreen();
   });
 
   test('explains a link to a machine that is gone', async () => {
@@ -130,7 +131,7 @@ describe('removal', () => {
 
     await app.navigate('Machine', { machineId: app.relay.createId() });
 
-    expect(screen.getByText('Machine not available')).toBeVisible();
+    expect(screen.getByText('Machine not available')).toBeOnTheScreen();
   });
 });
 
@@ -150,7 +151,7 @@ describe('Open on the computer', () => {
   test('is disabled while the machine is offline', async () => {
     await openMachine({ online: false });
 
-    await pressButton('Machine menu');
+    await pressControl('Machine menu');
 
     expect(screen.getByRole('button', { name: 'Activity Monitor' })).toBeDisabled();
   });
@@ -159,8 +160,8 @@ describe('Open on the computer', () => {
 test('a guest’s menu has no owner controls', async () => {
   await openMachine({ isShared: true });
 
-  await pressButton('Machine menu');
+  await pressControl('Machine menu');
 
-  expect(screen.getByText('Shared by Sam')).toBeVisible();
+  expect(screen.getByText('Shared by Sam')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Sharing|Rename|Activity Monitor|Delete machine)$/)).toBeNull();
 });

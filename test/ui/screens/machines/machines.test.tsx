@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRelay } from '../../../../dev/relay/createRelay';
-import { fillField, pressButton } from '../../../support/interactions';
+import { fillField } from '../../../support/fillField';
+import { pressControl } from '../../../support/pressControl';
 import { actAndFlush, renderApp } from '../../../support/renderApp';
 
 const SUMMARY = {
@@ -48,7 +49,7 @@ describe('list', () => {
     expect(screen.getByText('The server had a problem. Try again.')).toBeVisible();
 
     relay.restore('GET /machines');
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Mac 1')).toBeVisible();
   });
@@ -177,7 +178,7 @@ describe('search', () => {
     await renderApp({ relay: createRelayWithMachines(9) });
     await fillField('Search machines', 'zzz');
 
-    await pressButton('Show all');
+    await pressControl('Show all');
 
     expect(await screen.findByText('Mac 1')).toBeVisible();
   });

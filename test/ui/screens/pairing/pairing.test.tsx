@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { INVITE_CODE, PAIRING_CODE } from '../../../../dev/relay/machineRoutes';
-import { fillField, pressButton } from '../../../support/interactions';
+import { fillField } from '../../../support/fillField';
+import { pressControl } from '../../../support/pressControl';
 import { renderApp } from '../../../support/renderApp';
 
 async function submitPairingCode(code) {
-  await pressButton('Pair');
+  await pressControl('Pair');
   await fillField('Pairing code', code);
-  await pressButton('Pair');
+  await pressControl('Pair');
 }
 
 test('shows the paired machine with its addresses', async () => {
@@ -50,10 +51,10 @@ test('reports too many attempts', async () => {
 test('joins a shared machine from the plus menu', async () => {
   await renderApp();
 
-  await pressButton('Add a machine');
-  await pressButton('Join a shared machine');
+  await pressControl('Add a machine');
+  await pressControl('Join a shared machine');
   await fillField('Invite code', INVITE_CODE);
-  await pressButton('Join');
+  await pressControl('Join');
 
   expect(await screen.findByText('Shared with me')).toBeVisible();
   expect(screen.getByText('Family room')).toBeVisible();

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../support/interactions';
+import { pressControl } from '../../../support/pressControl';
 import { actAndFlush } from '../../../support/renderApp';
-import { renderWithNativeShortcuts, setStringAsync } from './renderWithNativeShortcuts';
+import {
+  renderWithNativeShortcuts,
+  setStringAsync,
+} from '../../../support/renderWithNativeShortcuts';
 
 const IPV6_ADDRESS = '2001:db8:1:2::20';
 const HOUR_MS = 3_600_000;
@@ -19,10 +22,10 @@ describe('on a Machines card', () => {
   ])('one tap copies the %s address, with a toast and a haptic', async (label, address) => {
     const { platform } = await renderWithNativeShortcuts();
 
-    await pressButton(`Copy ${label} address of Studio, ${address}`);
+    await pressControl(`Copy ${label} address of Studio, ${address}`);
 
     expect(setStringAsync.mock.calls).toEqual([[address]]);
-    expect(screen.getByText(`Copied ${label} address ${address}`)).toBeVisible();
+    expect(screen.getByText(`Copied ${label} address ${address}`)).toBeOnTheScreen();
     expect(platform.haptics.calls).toEqual(['success']);
   });
 
@@ -31,7 +34,7 @@ describe('on a Machines card', () => {
     await app.goOffline();
     await app.restart();
 
-    await pressButton(/^Copy WAN address/);
+    await pressControl(/^Copy WAN address/);
 
     expect(setStringAsync).toHaveBeenCalledWith('203.0.113.24');
   });
@@ -39,7 +42,7 @@ describe('on a Machines card', () => {
   test('copies the IPv6 address of a machine without an IPv4 one', async () => {
     await renderWithNativeShortcuts({ wanIp: null, wanIpv6: IPV6_ADDRESS });
 
-    await pressButton(/^Copy WAN address/);
+    await pressControl(/^Copy WAN address/);
 
     expect(setStringAsync).toHaveBeenCalledWith(IPV6_ADDRESS);
   });
@@ -48,17 +51,17 @@ describe('on a Machines card', () => {
     await renderWithNativeShortcuts();
     setStringAsync.mockRejectedValue(new Error('Clipboard is unavailable'));
 
-    await pressButton(/^Copy WAN address/);
+    await pressControl(/^Copy WAN address/);
 
-    expect(screen.getByText('Could not copy WAN address 203.0.113.24')).toBeVisible();
+    expect(screen.getByText('Could not copy WAN address 203.0.113.24')).toBeOnTheScreen();
   });
 
   test('explains an unknown WAN address', async () => {
     await renderWithNativeShortcuts({ wanIp: null, wanIsPrivate: true });
 
-    await pressButton('WAN address of Studio is unknown');
+    await pressControl('WAN address of Studio is unknown');
 
-    expect(await screen.findByText(/server is on the same network/)).toBeVisible();
+    expect(await screen.findByText(/server is on the same network/)).toBeOnTheScreen();
     expect(setStringAsync).not.toHaveBeenCalled();
   });
 });
@@ -71,7 +74,7 @@ describe('in the sheet', () => {
     await renderWithNativeShortcuts({ wanIpv6: IPV6_ADDRESS });
     await openSheet();
 
-    await pressButton(`Copy ${label}, ${value}`);
+    await pressControl(`Copy ${label}, ${value}`);
 
     expect(setStringAsync).toHaveBeenCalledWith(value);
   });
@@ -87,7 +90,7 @@ describe('in the sheet', () => {
 
     await openSheet();
 
-    expect(await screen.findByText('Changed 3 h ago')).toBeVisible();
+    expect(await screen.findByText('Changed 3 h ago')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Copy earlier address/ })).toHaveTextContent(
       /^203\.0\.113\.7/,
     );
@@ -99,8 +102,8 @@ describe('in the sheet', () => {
 
     await openSheet();
 
-    expect(await screen.findByText(/Earlier addresses are not available/)).toBeVisible();
-    expect(screen.getByText('Studio.local')).toBeVisible();
+    expect(await screen.findByText(/Earlier addresses are not available/)).toBeOnTheScreen();
+    expect(screen.getByText('Studio.local')).toBeOnTheScreen();
   });
 
   test('closes when the machine is removed', async () => {

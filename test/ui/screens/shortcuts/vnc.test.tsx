@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRelay } from '../../../../dev/relay/createRelay';
-import { pressButton } from '../../../support/interactions';
+import { pressControl } from '../../../support/pressControl';
 import { actAndFlush } from '../../../support/renderApp';
 import {
   canOpenURL,
   openURL,
   renderWithNativeShortcuts,
   setStringAsync,
-} from './renderWithNativeShortcuts';
+} from '../../../support/renderWithNativeShortcuts';
 
 const VNC_BUTTON = 'Open VNC to Studio';
 
@@ -24,7 +24,7 @@ test.each([
 ])('opens %s on the same network', async (lanIp, url) => {
   await renderWithNativeShortcuts({ lanIp });
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
   expect(openURL.mock.calls).toEqual([[url]]);
 });
@@ -34,7 +34,7 @@ test('opens without the server', async () => {
   app.relay.setReachable(false);
   await app.restart();
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
   expect(openURL).toHaveBeenCalledWith('vnc://192.168.1.20');
 });
@@ -51,18 +51,18 @@ test.each([
 test('opens nothing for a LAN address that is not an IP address', async () => {
   await renderWithNativeShortcuts({ lanIp: '192.168.1.20@example.com' });
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
-  expect(screen.getByText('The LAN address of Studio is unknown')).toBeVisible();
+  expect(screen.getByText('The LAN address of Studio is unknown')).toBeOnTheScreen();
   expect(openURL).not.toHaveBeenCalled();
 });
 
 test('warns on another network', async () => {
   await renderWithNativeShortcuts({}, createRelayOnOtherWan());
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
-  expect(await screen.findByText('You’re on another network')).toBeVisible();
+  expect(await screen.findByText('You’re on another network')).toBeOnTheScreen();
   expect(openURL).not.toHaveBeenCalled();
 });
 
@@ -71,7 +71,7 @@ test('stops warning once the phone joins the machine’s network', async () => {
   relay.account.phoneAddress.ip = '203.0.113.24';
   await actAndFlush(() => platform.network.setState({ ipAddress: '192.168.1.78' }));
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
   expect(openURL).toHaveBeenCalledWith('vnc://192.168.1.20');
 });
@@ -79,16 +79,16 @@ test('stops warning once the phone joins the machine’s network', async () => {
 test('warns when the machine is offline', async () => {
   await renderWithNativeShortcuts({ online: false });
 
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
-  expect(await screen.findByText('This machine is offline')).toBeVisible();
+  expect(await screen.findByText('This machine is offline')).toBeOnTheScreen();
 });
 
 test('opens anyway after a warning', async () => {
   await renderWithNativeShortcuts({ online: false });
-  await pressButton(VNC_BUTTON);
+  await pressControl(VNC_BUTTON);
 
-  await pressButton('Open anyway');
+  await pressControl('Open anyway');
 
   expect(openURL).toHaveBeenCalledWith('vnc://192.168.1.20');
 });
@@ -96,10 +96,10 @@ test('opens anyway after a warning', async () => {
 test('offers the address when no VNC app is installed', async () => {
   await renderWithNativeShortcuts();
   canOpenURL.mockResolvedValue(false);
-  await pressButton(VNC_BUTTON);
-  expect(await screen.findByText('No VNC app on this phone')).toBeVisible();
+  await pressControl(VNC_BUTTON);
+  expect(await screen.findByText('No VNC app on this phone')).toBeOnTheScreen();
 
-  await pressButton('Copy address');
+  await pressControl('Copy address');
 
   expect(setStringAsync).toHaveBeenCalledWith('192.168.1.20');
 });

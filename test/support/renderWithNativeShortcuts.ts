@@ -1,14 +1,15 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 
-import { createRelay } from '../../../../dev/relay/createRelay';
-import type { Machine } from '../../../../src/api/generated';
-import { createPlatform } from '../../../../src/platform/createPlatform';
-import { renderApp } from '../../../support/renderApp';
+import { createRelay } from '../../dev/relay/createRelay';
+import type { Machine } from '../../src/api/generated';
+import { createPlatform } from '../../src/platform/createPlatform';
+import { renderApp } from './renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
 jest.mock('expo-splash-screen');
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
