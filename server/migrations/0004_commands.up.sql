@@ -20,6 +20,9 @@ CREATE TABLE commands (
     started_at timestamptz,
     finished_at timestamptz
 );
+-- Each command leaves dead entries in commands_unfinished. At the default scale factor of 0.2,
+-- a long history would let them pile up between vacuums.
+ALTER TABLE commands SET (autovacuum_vacuum_scale_factor = 0.01);
 
 CREATE UNIQUE INDEX commands_idempotency ON commands (requested_by, idempotency_key)
     WHERE requested_by IS NOT NULL;

@@ -132,7 +132,7 @@ func (h *Hub) accept(w http.ResponseWriter, r *http.Request, maxMessageBytes int
 		return problem.New(protocol.ProblemCodeInvalidRequest, handshakeError.Error())
 	}
 	if err != nil {
-		return nil //nolint:nilerr // The connection is hijacked and closed, so no response is possible.
+		return nil // The connection is hijacked and closed, so no response is possible.
 	}
 	accepted := newConnection(socket, maxMessageBytes)
 

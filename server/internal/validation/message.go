@@ -60,8 +60,8 @@ func sanitizeStruct(value reflect.Value) error {
 		value.Set(reflect.ValueOf(instant.UTC()))
 		return nil
 	}
-	for index := range value.NumField() {
-		if err := sanitizeValue(value.Field(index)); err != nil {
+	for _, field := range value.Fields() {
+		if err := sanitizeValue(field); err != nil {
 			return err
 		}
 	}
