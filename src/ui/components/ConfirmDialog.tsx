@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     maxHeight: '85%',
     gap: space.sm,
     padding: space.xl - space.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

@@ -32,7 +32,13 @@ export function OverlayProvider({ haptics, children }: Props) {
         haptics[TOAST_HAPTICS[tone]]();
         setToast({ message, tone });
       },
-      confirm: (confirmation) => new Promise((resolve) => setDialog({ confirmation, resolve })),
+      confirm: (confirmation) =>
+        new Promise((resolve) =>
+          setDialog((replacedDialog) => {
+            replacedDialog?.resolve(false);
+            return { confirmation, resolve };
+          }),
+        ),
     }),
     [haptics],
   );

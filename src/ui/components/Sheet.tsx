@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { animationDurationMs, colors, radius, screenMargin, space } from '../theme';
@@ -24,8 +25,13 @@ interface Props {
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ onClose, hasUnsavedChanges, children, ...frame }: Props) {
-  const { footer } = frame;
+export function Sheet(props: Props) {
+  // A tapped alert can push a screen over the sheet's own; the sheet returns with that screen.
+  return useIsFocused() ? <VisibleSheet {...props} /> : null;
+}
+
+function VisibleSheet({ onClose, hasUnsavedChanges, children, ...frame }: Props) {
+  const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const { confirm } = useFeedback();
   const registerSheet = use(SheetRegistryContext);
@@ -51,7 +57,7 @@ export function Sheet({ onClose, hasUnsavedChanges, children, ...frame }: Props)
 
   return (
     <Portal>
-      <SheetContext value={{ ...frame, requestClose }}>
+      <SheetContext value={{ ...frame, requestClose, setFooterHeight }}>
         <Animated.View
           exiting={FadeOut.duration(animationDurationMs)}
           onAccessibilityEscape={requestClose}
@@ -64,25 +70,25 @@ export function Sheet({ onClose, hasUnsavedChanges, children, ...frame }: Props)
             accessibilityLabel={null}
             topInset={insets.top + space.lg}
             enablePanDownToClose={!hasUnsavedChanges}
+            // Only the header drags, so that a time wheel or a slider keeps its own gesture.
+            enableContentPanningGesture={false}
             enableBlurKeyboardOnGesture
             keyboardBlurBehavior="restore"
             onClose={onClose}
             handleComponent={SheetHeader}
-            footerComponent={footer ? SheetFooter : undefined}
+            footerComponent={frame.footer ? SheetFooter : undefined}
             backdropComponent={SheetBackdrop}
             backgroundComponent={null}
             style={styles.sheet}
           >
-            <BottomSheetScrollView
-              enableFooterMarginAdjustment={Boolean(footer)}
-              keyboardShouldPersistTaps="handled"
-              indicatorStyle="white"
-              contentContainerStyle={{
-                ...styles.content,
-                paddingBottom: footer ? space.xs : Math.max(insets.bottom, screenMargin),
-              }}
-            >
-              {children}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" indicatorStyle="white">
+              <View style={styles.content}>{children}</View>
+              {/* The footer floats over the content, which must be able to scroll clear of it. */}
+              <View
+                style={{
+                  height: frame.footer ? footerHeight : Math.max(insets.bottom, screenMargin),
+                }}
+              />
             </BottomSheetScrollView>
           </BottomSheet>
         </Animated.View>

@@ -47,10 +47,14 @@ export function SheetHeader() {
 
 export function SheetFooter(props: BottomSheetFooterProps) {
   const insets = useSafeAreaInsets();
+  const frame = use(SheetContext);
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, screenMargin) }]}>
-        {use(SheetContext)?.footer}
+      <View
+        onLayout={(event) => frame?.setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(insets.bottom, screenMargin) }]}
+      >
+        {frame?.footer}
       </View>
     </BottomSheetFooter>
   );

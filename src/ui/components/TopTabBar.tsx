@@ -1,6 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
-import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, maxControlFontScale, radius, space, touchTarget } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,16 +10,16 @@ interface Props extends MaterialTopTabBarProps {
 }
 
 const MAX_BADGE_COUNT = 99;
+const MIN_TAB_WIDTH_FOR_BODY_TEXT = 92;
 
 export function TopTabBar({ state, descriptors, navigation, position, badges }: Props) {
-  const [barWidth, setBarWidth] = useState(0);
-  const tabWidth = barWidth / state.routes.length;
+  const tabWidth = useWindowDimensions().width / state.routes.length;
   const translateX = position.interpolate({ inputRange: [0, 1], outputRange: [0, tabWidth] });
 
   return (
     <View
       role="tablist"
-      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+
       style={styles.bar}
     >
       {state.routes.map((route, index) => {
@@ -37,6 +36,7 @@ export function TopTabBar({ state, descriptors, navigation, position, badges }: 
             style={styles.tab}
           >
             <Text
+              variant={tabWidth < MIN_TAB_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body'}
               weight="semibold"
               color={isSelected ? 'accent' : 'textMuted'}
               numberOfLines={1}
@@ -70,8 +70,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: touchTarget,
+    paddingHorizontal: space.xs,
   },
-  label: { flexShrink: 1, fontSize: 14 },
+  label: { flexShrink: 1 },
   badge: {
     alignItems: 'center',
     minWidth: 18,

@@ -6,6 +6,7 @@ export interface SheetFrame {
   actions?: ReactNode;
   footer?: ReactNode;
   requestClose: () => void;
+  setFooterHeight: (height: number) => void;
 }
 
 /** Null outside a sheet. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createScriptFixture, WEEKDAY_SCHEDULE } from '../../support/createScriptFixture';
+import { fillField } from '../../support/fillField';
 import { openScriptEditor } from '../../support/openScriptEditor';
 import { pressControl } from '../../support/pressControl';
 import { actAndFlush } from '../../support/renderApp';
@@ -16,7 +17,7 @@ async function chooseTrigger(label: string) {
 
 async function enterTime(text: string) {
   await pressControl(/^Change time/);
-  await actAndFlush(() => fireEvent.changeText(screen.getByLabelText('Time'), text));
+  await fillField('Time', text);
 }
 
 const openWithoutWeekdays = async () => {
@@ -189,6 +190,22 @@ describe('Advanced', () => {
     expect(
       screen.getByRole('button', { name: 'Advanced, Catch up once · 1 h limit' }),
     ).toBeCollapsed();
+  });
+
+  test('summarizes the schedule while it is open', async () => {
+    await openScriptEditor();
+
+    await pressControl(/^Advanced/);
+
+    expect(screen.getByText('Weekdays at 02:30')).toBeOnTheScreen();
+  });
+
+  test('leaves a field error visible while it is open', async () => {
+    await openWithoutWeekdays();
+
+    await pressControl(/^Advanced/);
+
+    expect(screen.getByText('Choose at least one day')).toBeOnTheScreen();
   });
 
   test('saves the missed-run policy, time limit and confirmation', async () => {

@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, space } from '../../theme';
 import { FieldError } from '../FieldError';
 import { Text } from '../Text';
@@ -32,10 +31,6 @@ export function SliderRow({
   ...row
 }: Props) {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
-  // Without this gesture, a sheet's pan takes the drag from the slider on Android.
-  const [sliderGesture] = useState(() =>
-    Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
-  );
   const valueText = formatValue(draggedValue ?? value);
 
   return (
@@ -45,30 +40,30 @@ export function SliderRow({
           {valueText}
         </Text>
       </RowContent>
-      <GestureDetector gesture={sliderGesture}>
-        <Slider
-          accessibilityLabel={row.label}
-          accessibilityValue={{ text: valueText }}
-          disabled={row.disabled}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          tapToSeek
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.divider}
-          thumbTintColor={colors.text}
-          onValueChange={(nextValue) => {
-            setDraggedValue(nextValue);
-            onChange?.(nextValue);
-          }}
-          onSlidingComplete={(finalValue) => {
-            setDraggedValue(null);
-            onCommit?.(finalValue);
-          }}
-          style={styles.slider}
-        />
-      </GestureDetector>
+
+      <Slider
+        accessibilityLabel={row.label}
+        accessibilityValue={{ text: valueText }}
+        disabled={row.disabled}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.divider}
+        thumbTintColor={colors.text}
+        onValueChange={(nextValue) => {
+          setDraggedValue(nextValue);
+          onChange?.(nextValue);
+        }}
+        onSlidingComplete={(finalValue) => {
+          setDraggedValue(null);
+          onCommit?.(finalValue);
+        }}
+        style={styles.slider}
+      />
+
       <FieldError message={error} />
     </View>
   );

@@ -24,8 +24,13 @@ const TIME_LIMITS_SEC = [
   ...[1, 4, 12, 24].map((hourCount) => hourCount * secondsInHour),
 ];
 
-export function AdvancedSection({ control, settings }: FieldProps & { settings: ScriptSettings }) {
-  const [isOpen, setIsOpen] = useState(false);
+interface Props extends FieldProps {
+  settings: ScriptSettings;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+export function AdvancedSection({ control, settings, isOpen, onOpenChange }: Props) {
   return (
     <View>
       <Divider />
@@ -34,7 +39,7 @@ export function AdvancedSection({ control, settings }: FieldProps & { settings: 
         value={describeAdvancedSettings(settings)}
         expanded={isOpen}
         trailingIcon={isOpen ? ChevronDown : undefined}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={() => onOpenChange(!isOpen)}
       />
       {isOpen && (
         <View style={styles.fields}>

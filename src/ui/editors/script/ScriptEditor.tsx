@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useIsOffline } from '../../../app/hooks/useConnection';
 import { useIsMachineOnline } from '../../../app/hooks/useMachine';
+import { usePlatform } from '../../../app/hooks/useRuntime';
 import { usesThreshold } from '../../../app/scripts/scriptDraft';
 import { Banner } from '../../components/Banner';
 import { Divider } from '../../components/Divider';
@@ -13,6 +14,8 @@ import { RaisedButton } from '../../components/RaisedButton';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Sheet } from '../../components/Sheet';
 import { FormError } from '../../forms/FormError';
+import { describeSchedule } from '../../screens/scripts/describeSchedule';
+import { TRIGGERS } from '../../screens/scripts/scriptLabels';
 import { AdvancedSection } from './AdvancedSection';
 import { ConflictNotice } from './ConflictNotice';
 import { NextRuns } from './NextRuns';
@@ -27,12 +30,18 @@ export function ScriptEditor({ script, machine, frame }: ScriptSheetProps) {
   const { showToast } = useFeedback();
   const isMachineOnline = useIsMachineOnline(script.machineId);
   const isPhoneOffline = useIsOffline();
-  const [isChoosingTrigger, setIsChoosingTrigger] = useState(false);
+  const is24Hour = usePlatform().uses24HourClock();
+  const [openSection, setOpenSection] = useState<'trigger' | 'advanced' | null>(null);
   const editor = useScriptEditor(script, machine.kind, () => {
     showToast(isMachineOnline ? 'Saved' : `Saved. It applies when ${machine.name} is back online.`);
     frame.onClose();
   });
   const { control, settings } = editor;
+
+  // An open section takes the place of the schedule, so that it fits on a small screen. An error stays visible.
+  const showsTriggerFields =
+    openSection === null || (openSection === 'advanced' && editor.hasFieldError);
+  const scheduleNote = showsTriggerFields ? undefined : describeSchedule(settings, is24Hour);
 
   const footer = (
     <>
@@ -47,7 +56,7 @@ export function ScriptEditor({ script, machine, frame }: ScriptSheetProps) {
       <RaisedButton
         label="Save"
         busy={editor.isSaving}
-        disabled={!editor.canSave}
+        disabled={editor.hasConflict || editor.hasFieldError}
         onPress={editor.saveDraft}
       />
     </>
@@ -79,25 +88,29 @@ export function ScriptEditor({ script, machine, frame }: ScriptSheetProps) {
         <TriggerField
           control={control}
           machineKind={machine.kind}
-          isOpen={isChoosingTrigger}
-          onOpenChange={setIsChoosingTrigger}
+          note={settings.trigger === 'time' ? scheduleNote : TRIGGERS[settings.trigger].explanation}
+          isOpen={openSection === 'trigger'}
+          onOpenChange={(isOpen) => setOpenSection(isOpen ? 'trigger' : null)}
           onChoose={editor.revalidateDraft}
         />
       </View>
-      {!isChoosingTrigger && (
+      {showsTriggerFields && settings.trigger === 'time' && (
         <>
-          {settings.trigger === 'time' && (
-            <>
-              <TimeField control={control} machine={machine} />
-              <WeekdaysField control={control} />
-              <NextRuns settings={settings} machine={machine} />
-            </>
-          )}
-          {usesThreshold(settings.trigger) && (
-            <ThresholdField control={control} trigger={settings.trigger} />
-          )}
-          <AdvancedSection control={control} settings={settings} />
+          <TimeField control={control} machine={machine} />
+          <WeekdaysField control={control} />
+          <NextRuns settings={settings} machine={machine} />
         </>
+      )}
+      {showsTriggerFields && usesThreshold(settings.trigger) && (
+        <ThresholdField control={control} trigger={settings.trigger} />
+      )}
+      {openSection !== 'trigger' && (
+        <AdvancedSection
+          control={control}
+          settings={settings}
+          isOpen={openSection === 'advanced'}
+          onOpenChange={(isOpen) => setOpenSection(isOpen ? 'advanced' : null)}
+        />
       )}
     </Sheet>
   );

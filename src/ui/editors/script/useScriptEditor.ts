@@ -46,7 +46,7 @@ export function useScriptEditor(script: Script, machineKind: MachineKind, onSave
     settings,
     hasChanges: !hasSameSettings(settings, baseScript),
     hasConflict,
-    canSave: !hasConflict && !hasFieldError,
+    hasFieldError,
     isSaving: isSubmitting,
     saveErrorMessage: errors.root?.message,
     saveDraft,

@@ -11,6 +11,7 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../format';
 import { space } from '../../theme';
+import { getExampleIcon } from './exampleIcons';
 import { describeInstallStatus, EXAMPLE_CATEGORIES } from './exampleLabels';
 
 interface Props {
@@ -22,7 +23,6 @@ interface Props {
 export function ExampleRow({ example, machineId, machineName }: Props) {
   const navigation = useNavigation();
   const installText = describeInstallStatus(useInstallStatus(machineId, example.id), machineName);
-  const { icon, color } = EXAMPLE_CATEGORIES[example.category];
 
   return (
     <Card
@@ -30,7 +30,7 @@ export function ExampleRow({ example, machineId, machineName }: Props) {
       onPress={() => navigation.navigate('Example', { machineId, exampleId: example.id })}
       style={styles.card}
     >
-      <IconTile icon={icon} color={color} />
+      <IconTile icon={getExampleIcon(example)} color={EXAMPLE_CATEGORIES[example.category].color} />
       <View style={styles.texts}>
         <Text weight="semibold">{example.name}</Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>

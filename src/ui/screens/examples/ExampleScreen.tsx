@@ -5,9 +5,11 @@ import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useResourceValue } from '../../../app/hooks/useResource';
 import { Card } from '../../components/Card';
 import { CodeBlock } from '../../components/CodeBlock';
+import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -16,8 +18,10 @@ import { formatCount, joinDetails } from '../../format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { SCRIPT_KINDS } from '../scripts/scriptLabels';
-import { EXAMPLE_CATEGORIES } from './exampleLabels';
-import { InstallFooter } from './InstallFooter';
+import { describeInstallStatus, EXAMPLE_CATEGORIES } from './exampleLabels';
+import { getExampleIcon } from './exampleIcons';
+import { InstallButton } from './InstallButton';
+import { useExampleInstall } from './useExampleInstall';
 
 /** Opened from the library, which has loaded the examples. */
 export function ExampleScreen({ route }: StackScreenProps<'Example'>) {
@@ -26,6 +30,7 @@ export function ExampleScreen({ route }: StackScreenProps<'Example'>) {
     examples?.find(({ id }) => id === exampleId),
   );
   const machineName = useMachineValue(machineId, ({ name }) => name);
+  const { status, installExample } = useExampleInstall(machineId, exampleId);
   if (machineName === undefined) return null;
 
   const header = <ScreenHeader title="Example" subtitle={`For ${machineName}`} />;
@@ -40,18 +45,17 @@ export function ExampleScreen({ route }: StackScreenProps<'Example'>) {
     );
   }
 
+  const installText = describeInstallStatus(status, machineName);
   const category = EXAMPLE_CATEGORIES[example.category];
   return (
     <Screen
       header={header}
       banner={<OfflineBanner />}
-      footer={
-        <InstallFooter machineId={machineId} machineName={machineName} exampleId={exampleId} />
-      }
+      footer={<InstallButton machineId={machineId} status={status} onInstall={installExample} />}
     >
       <Card style={styles.card}>
         <View style={styles.titleRow}>
-          <IconTile icon={category.icon} color={category.color} />
+          <IconTile icon={getExampleIcon(example)} color={category.color} />
           <View style={styles.titles}>
             <Text role="heading" variant="heading">
               {example.name}
@@ -62,12 +66,23 @@ export function ExampleScreen({ route }: StackScreenProps<'Example'>) {
           </View>
         </View>
         <Text>{example.description}</Text>
+        {installText && (
+          <>
+            <Divider />
+            <View style={styles.status}>
+              <Pill {...installText.pill} />
+              <Text aria-live="polite" variant="caption" color="textMuted">
+                {installText.explanation}
+              </Text>
+            </View>
+          </>
+        )}
       </Card>
       <SectionTitle
         title="Full source"
         detail={formatCount(example.source.trimEnd().split('\n').length, 'line')}
       />
-      <CodeBlock text={example.source} />
+      <CodeBlock text={example.source.replaceAll('\t', '  ')} wrap={false} />
       <Text variant="caption" color="textMuted">
         Installing runs nothing. The computer adds its own built-in copy, set to run only by hand.
       </Text>
@@ -79,4 +94,5 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1 },
+  status: { alignItems: 'flex-start', gap: space.xs + 2 },
 });

@@ -39,11 +39,8 @@ export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props)
   const now = useRunClock(run);
   const { color, icon } = describeRunStatus(run);
   const result = describeRunResult(run);
-  const details = joinDetails(
-    describeMissedCause(run),
-    describeRunSource(run, user?.id),
-    formatRunDuration(run, now),
-  );
+  const details = joinDetails(describeMissedCause(run), describeRunSource(run, user?.id));
+  const duration = formatRunDuration(run, now);
   const clock = formatClock(run.createdAt);
   const lastLine = getLastLine(run.output);
 
@@ -56,26 +53,31 @@ export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props)
     <View style={styles.container}>
       {isFirstOfDay && <SectionTitle title={formatDay(run.createdAt, now)} />}
       <Card
-        accessibilityLabel={`${run.scriptName}, ${joinDetails(result, details, clock)}`}
+        accessibilityLabel={`${run.scriptName}, ${joinDetails(result, details, duration, clock)}`}
         onPress={openRun}
         style={styles.card}
       >
         <IconTile tinted icon={icon} color={color} size={36} />
         <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <Text weight="semibold" numberOfLines={1} style={styles.name}>
+          <View style={styles.line}>
+            <Text weight="semibold" numberOfLines={1} style={styles.leading}>
               {run.scriptName}
             </Text>
             <Text variant="caption" color="textMuted" tabular>
               {clock}
             </Text>
           </View>
-          <Text variant="caption" color="textMuted" tabular>
-            <Text variant="caption" weight="semibold" color={color}>
-              {result}
+          <View style={styles.line}>
+            <Text variant="caption" color="textMuted" style={styles.leading}>
+              <Text variant="caption" weight="semibold" color={color}>
+                {result}
+              </Text>
+              {` · ${details}`}
             </Text>
-            {` · ${details}`}
-          </Text>
+            <Text variant="caption" color="textMuted" tabular>
+              {duration}
+            </Text>
+          </View>
           {lastLine !== '' && (
             <Text
               mono
@@ -98,8 +100,8 @@ const styles = StyleSheet.create({
   container: { gap: space.sm },
   card: { flexDirection: 'row', gap: space.md, padding: space.md },
   texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  leading: { flex: 1 },
   output: {
     overflow: 'hidden',
     marginTop: space.sm,

@@ -15,7 +15,8 @@ import { describeRunStatus } from './runStatus';
 
 const CHART_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 8;
-const UNSELECTED_OPACITY = 0.55;
+/** Successes recede, so that the selected run and the exceptions stand out. */
+const SUCCESS_OPACITY = 0.55;
 
 interface Props {
   machineId: string;
@@ -60,7 +61,8 @@ export function RecentRunsChart({ machineId, scriptId, selectedRunId, onSelect }
                     (CHART_HEIGHT * getSeconds(run)) / longestSeconds,
                   ),
                   backgroundColor: colors[describeRunStatus(run).color],
-                  opacity: run.id === selectedRunId ? 1 : UNSELECTED_OPACITY,
+                  opacity:
+                    run.state === 'succeeded' && run.id !== selectedRunId ? SUCCESS_OPACITY : 1,
                 },
               ]}
             />

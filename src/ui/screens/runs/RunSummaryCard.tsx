@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../../api/generated';
+import { useMachineValue } from '../../../app/hooks/useMachine';
 import { isRunActive } from '../../../app/runs/runState';
+import { isTimeZoneSupported, readWallClock } from '../../../app/scripts/wallClock';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
-import { formatDayAndClock, joinDetails } from '../../format';
+import { formatClock, formatDayAndClock, joinDetails } from '../../format';
 import { space } from '../../theme';
 import { explainRun, formatRunDuration } from './describeRun';
 import { describeRunStatus } from './runStatus';
@@ -23,7 +25,19 @@ function describeOutcome(run: Run, now: Date): string {
     : joinDetails(`Exit code ${run.exitCode}`, `took ${duration}`);
 }
 
+/** Explains why the timeline of a scheduled run differs from the time in the script's settings. */
+function describeMachineClock({ scheduledFor }: Run, timeZone: string | undefined): string | null {
+  if (!scheduledFor || !timeZone || !isTimeZoneSupported(timeZone)) return null;
+  const { timeOfDay } = readWallClock(new Date(scheduledFor), timeZone);
+  if (timeOfDay === formatClock(scheduledFor)) return null;
+  return `In your time. It was due at ${timeOfDay} on the computer.`;
+}
+
 export function RunSummaryCard({ run, machineName }: { run: Run; machineName: string }) {
+  const clockNote = describeMachineClock(
+    run,
+    useMachineValue(run.machineId, ({ timeZone }) => timeZone),
+  );
   const now = useRunClock(run);
   const { label, color, icon } = describeRunStatus(run);
   const explanation = explainRun(run, machineName);
@@ -46,6 +60,11 @@ export function RunSummaryCard({ run, machineName }: { run: Run; machineName: st
         <Text>{`Makes up for a missed run: ${formatDayAndClock(run.scheduledFor, now)}.`}</Text>
       )}
       <RunTimeline run={run} />
+      {clockNote !== null && (
+        <Text variant="caption" color="textMuted" align="center">
+          {clockNote}
+        </Text>
+      )}
     </Card>
   );
 }

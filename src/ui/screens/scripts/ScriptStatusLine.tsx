@@ -47,14 +47,13 @@ export function ScriptStatusLine({ script }: { script: Script }) {
 
   const content = (
     <>
-      {lastRun ? (
-        <RunStatusPill run={lastRun} label={summary} />
-      ) : (
+      {lastRun && <RunStatusPill run={lastRun} label={summary} />}
+      {notice && <Pill {...notice} />}
+      {!lastRun && (
         <Text variant="caption" color="textMuted">
           {summary}
         </Text>
       )}
-      {notice && <Pill {...notice} />}
       {outlook !== null && (
         <Text variant="caption" color="textMuted" tabular>
           {outlook}
@@ -63,12 +62,13 @@ export function ScriptStatusLine({ script }: { script: Script }) {
     </>
   );
 
-  if (!lastRun)
+  if (!lastRun) {
     return (
       <View accessible style={styles.line}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       accessibilityLabel={`Last run of ${script.name}: ${joinDetails(summary, notice?.label, outlook)}`}

@@ -20,7 +20,7 @@ export function ScriptsTab({ route }: MachineTabProps<'Scripts'>) {
       <FilterTab.Navigator
         backBehavior="none"
         // A swipe belongs to the machine's tabs around this navigator.
-        screenOptions={{ lazy: true, swipeEnabled: false }}
+        screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
         tabBar={(props) => <SegmentedTabBar {...props} accessibilityLabel="Filter scripts" />}
       >
         {SCRIPT_FILTER_NAMES.map((name) => (

@@ -23,7 +23,7 @@ export const TRIGGERS: Record<Trigger, TriggerText> = {
   time: {
     icon: CalendarClock,
     label: 'At a set time',
-    explanation: 'On the days you choose, by the computer’s clock',
+    explanation: 'On the days and at the time you choose',
     eventName: 'Schedule',
   },
   wake: {
@@ -41,7 +41,7 @@ export const TRIGGERS: Record<Trigger, TriggerText> = {
   ip_changed: {
     icon: Globe,
     label: 'When the IP changes',
-    explanation: 'The script gets the old and new public address',
+    explanation: 'The script gets the old and new address',
     eventName: 'IP changed',
   },
   cpu_high: {

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Run } from '../../../../src/api/generated';
 import * as runText from '../../../../src/ui/screens/runs/describeRun';
 import { createScriptFixture } from '../../../support/createScriptFixture';
+import { fillField } from '../../../support/fillField';
 import { pressControl } from '../../../support/pressControl';
 import { actAndFlush } from '../../../support/renderApp';
 
@@ -118,7 +119,7 @@ describe('filters', () => {
     await openTab('History');
     await pressControl(/^Filter by script/);
 
-    await actAndFlush(() => fireEvent.changeText(screen.getByLabelText('Search'), ' job 499 '));
+    await fillField('Search', ' job 499 ');
 
     expect(screen.getByRole('radio', { name: 'Job 499' })).toBeOnTheScreen();
   });

@@ -34,6 +34,14 @@ test('the timeline marks the steps that a queued run has not reached', async () 
   expect(screen.getByLabelText('Sent: not reached')).toBeOnTheScreen();
 });
 
+test('a scheduled run names its time on the computer’s clock', async () => {
+  const fixture = createScriptFixture({ machine: { timeZone: 'Pacific/Chatham' } });
+
+  await openRun({ scheduledFor: '2027-01-05T01:00:00Z' }, fixture);
+
+  expect(screen.getByText(/due at 14:45 on the computer/)).toBeOnTheScreen();
+});
+
 test('output appears while the script runs', async () => {
   const { relay, run } = await openRun({ state: 'running', endReason: null, finishedAt: null });
 

@@ -1,11 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SERVER_ADDRESS } from '../../../support/createTestDependencies';
+import { fillField } from '../../../support/fillField';
 import { pressControl } from '../../../support/pressControl';
-import { actAndFlush, renderApp } from '../../../support/renderApp';
-
-const enterText = (label: string, text: string) =>
-  actAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+import { renderApp } from '../../../support/renderApp';
 
 async function openSettings() {
   const app = await renderApp();
@@ -40,7 +38,7 @@ describe('the display name', () => {
   test('is saved without surrounding spaces', async () => {
     const { relay } = await openAccountSheet('Change name');
 
-    await enterText('Your name', '  Robin Park ');
+    await fillField('Your name', '  Robin Park ');
     await pressControl('Save');
 
     expect(relay.account.user.displayName).toBe('Robin Park');
@@ -50,7 +48,7 @@ describe('the display name', () => {
   test('cannot be blank', async () => {
     await openAccountSheet('Change name');
 
-    await enterText('Your name', '  ');
+    await fillField('Your name', '  ');
     await pressControl('Save');
 
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
@@ -58,7 +56,7 @@ describe('the display name', () => {
 
   test('is kept in the field when the save fails', async () => {
     const app = await openAccountSheet('Change name');
-    await enterText('Your name', 'Robin Park');
+    await fillField('Your name', 'Robin Park');
     await app.goOffline();
 
     await pressControl('Save');
@@ -71,8 +69,8 @@ describe('the display name', () => {
 describe('a password change', () => {
   async function submitPasswords(currentPassword: string, newPassword: string) {
     const app = await openAccountSheet('Change password');
-    await enterText('Current password', currentPassword);
-    await enterText('New password', newPassword);
+    await fillField('Current password', currentPassword);
+    await fillField('New password', newPassword);
     await pressControl('Save');
     return app;
   }
@@ -107,7 +105,7 @@ describe('a password change', () => {
 describe('account deletion', () => {
   async function submitDeletion(password: string, answer: string) {
     const app = await openAccountSheet('Delete account');
-    await enterText('Password', password);
+    await fillField('Password', password);
     await pressControl('Delete my account');
     await pressControl(answer);
     return app;
