@@ -13,6 +13,7 @@ CREATE TABLE commands (
     detail jsonb NOT NULL DEFAULT '{}', -- Data that belongs to the kind.
     reason text, -- EndReason or CommandFailure of the contract.
     stop_requested boolean NOT NULL DEFAULT false,
+    connection_id uuid, -- Time-ordered id of the agent connection on which the command became running.
     time_limit interval NOT NULL DEFAULT '0',
     created_at timestamptz NOT NULL,
     expires_at timestamptz,

@@ -74,7 +74,7 @@ func (d *Dispatcher) HandleOffer(command protocol.Command) {
 	d.sendClaim(d.claims[command.ID])
 }
 
-// HandleClaimAnswer starts a granted command and drops a refused one.
+// HandleClaimAnswer starts a granted command and reports a refused one as not delivered.
 func (d *Dispatcher) HandleClaimAnswer(answer protocol.ClaimAnswer) {
 	d.mutex.Lock()
 	defer d.mutex.Unlock()
@@ -87,8 +87,17 @@ func (d *Dispatcher) HandleClaimAnswer(answer protocol.ClaimAnswer) {
 		return
 	}
 	delete(d.claims, answer.ID)
-	if answer.Granted {
-		d.start(pending)
+	switch {
+	case pending.stopRequested:
+		d.reportUnstarted(pending.command, protocol.EndReasonCancelled, protocol.CommandFailureCancelled)
+	case !answer.Granted:
+		// The server shows the command as running or lost if the grant of an earlier claim never
+		// arrived. It ignores this report for a command that it has ended in any other way.
+		d.reportUnstarted(pending.command, protocol.EndReasonNotDelivered, protocol.CommandFailureNotDelivered)
+	case pending.command.Run != nil:
+		d.options.Runs.Start(buildRunRequest(pending.command))
+	default:
+		d.startExecution(pending.command)
 	}
 }
 
@@ -149,25 +158,16 @@ func (d *Dispatcher) isStale(pending *claim) bool {
 	return max(now.Sub(pending.sentAt), now.Round(0).Sub(pending.sentAt.Round(0))) > maxGrantDelay
 }
 
-func (d *Dispatcher) start(granted *claim) {
-	command := granted.command
-	if command.Run == nil {
-		d.startExecution(command, granted.stopRequested)
+// reportUnstarted ends a run with reason, and any other command with failure.
+func (d *Dispatcher) reportUnstarted(command protocol.Command, reason protocol.EndReason, failure protocol.CommandFailure) {
+	if command.Run != nil {
+		d.options.Runs.RecordUnstarted(buildRunRequest(command), reason)
 		return
 	}
-	request := runs.Request{ID: command.ID, ScriptKey: command.Run.ScriptKey, Source: protocol.RunSourcePhone}
-	if granted.stopRequested {
-		d.options.Runs.Cancel(request)
-		return
-	}
-	d.options.Runs.Start(request)
+	d.options.Journal.Finish(command.ID, buildFailure(command.ID, failure))
 }
 
-func (d *Dispatcher) startExecution(command protocol.Command, stopRequested bool) {
-	if stopRequested {
-		d.options.Journal.Finish(command.ID, buildFailure(command.ID, protocol.CommandFailureCancelled))
-		return
-	}
+func (d *Dispatcher) startExecution(command protocol.Command) {
 	interrupted := buildFailure(command.ID, protocol.CommandFailureInterrupted)
 	if err := d.options.Journal.Begin(command.ID, interrupted); err != nil {
 		d.options.Journal.Finish(command.ID, buildFailure(command.ID, GetFailure(err)))
@@ -190,6 +190,10 @@ func (d *Dispatcher) startExecution(command protocol.Command, stopRequested bool
 		delete(d.running, command.ID)
 		d.options.Journal.Finish(command.ID, report)
 	})
+}
+
+func buildRunRequest(command protocol.Command) runs.Request {
+	return runs.Request{ID: command.ID, ScriptKey: command.Run.ScriptKey, Source: protocol.RunSourcePhone}
 }
 
 func buildFailure(id string, failure protocol.CommandFailure) protocol.AgentMessage {

@@ -14,7 +14,7 @@ func endReport(report protocol.RunReport, reason protocol.EndReason, finishedAt 
 	switch {
 	case reason == protocol.EndReasonExited && *report.ExitCode == 0:
 		report.State = protocol.RunStateSucceeded
-	case reason == protocol.EndReasonSkippedOverlap:
+	case reason == protocol.EndReasonSkippedOverlap, reason == protocol.EndReasonNotDelivered:
 		report.State = protocol.RunStateExpired
 	default:
 		report.State = protocol.RunStateFailed

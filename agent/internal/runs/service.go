@@ -95,10 +95,10 @@ func (s *Service) Record(report protocol.RunReport) {
 	}
 }
 
-// Cancel reports a requested run as stopped before its start.
-func (s *Service) Cancel(request Request) {
+// RecordUnstarted reports a requested run that has ended for reason before its start.
+func (s *Service) RecordUnstarted(request Request, reason protocol.EndReason) {
 	script, _ := s.options.Scripts.Get(request.ScriptKey)
-	s.Record(endUnstartedReport(s.newReport(request, script), protocol.EndReasonCancelled, "", s.options.Clock.Now()))
+	s.Record(endUnstartedReport(s.newReport(request, script), reason, "", s.options.Clock.Now()))
 }
 
 // Stop terminates the run with id, if it is running.

@@ -39,24 +39,28 @@ func (s *Service) CollectMessages(ctx context.Context, machineID string) ([]prot
 }
 
 // Claim moves an unexpired waiting command to running and returns the answer for the agent.
-// A repeated claim is granted again, since the first answer may have been lost.
-func (s *Service) Claim(ctx context.Context, machineID, id string) ([]protocol.ServerMessage, error) {
+// Until the expiry a repeated claim is granted again, since the first answer may have been lost.
+// A refusal leaves the row unchanged, because only the agent knows whether an earlier grant arrived.
+func (s *Service) Claim(ctx context.Context, machineID, connectionID, id string) ([]protocol.ServerMessage, error) {
 	running, err := Query(ctx, s.db, `
 		UPDATE commands
-		SET state = 'running', sent_at = coalesce(sent_at, $3), started_at = $3, version = version + 1
-		WHERE id = $1 AND machine_id = $2 AND finished_at IS NULL AND (state = 'running' OR expires_at > $3)
-		RETURNING`+Columns, id, machineID, s.clock.Now())
+		SET state = 'running', sent_at = coalesce(sent_at, $3), started_at = $3, version = version + 1,
+			connection_id = greatest(connection_id, $4)
+		WHERE id = $1 AND machine_id = $2 AND finished_at IS NULL AND expires_at > $3
+		RETURNING`+Columns, id, machineID, s.clock.Now(), connectionID)
 	if err != nil {
 		return nil, fmt.Errorf("claim command %s: %w", id, err)
 	}
-	messages := []protocol.ServerMessage{{ClaimAnswer: &protocol.ClaimAnswer{ID: id, Granted: len(running) > 0}}}
+	var messages []protocol.ServerMessage
 	for _, command := range running {
 		s.bus.Publish(command.newChangeEvent())
 		if command.StopRequested {
+			// Ahead of the grant, the stop keeps the command from starting.
 			messages = append(messages, command.newStopMessage())
 		}
 	}
-	return messages, nil
+	answer := protocol.ClaimAnswer{ID: id, Granted: len(running) > 0}
+	return append(messages, protocol.ServerMessage{ClaimAnswer: &answer}), nil
 }
 
 // UpdateDetail merges the keys of detail into a running command. It ignores any other target.

@@ -39,22 +39,24 @@ type Outcome struct {
 // Started describes a command that an agent started without a request.
 type Started struct {
 	Target
-	ScriptID  *string
-	Detail    any
-	StartedAt time.Time // By the agent's clock. A time in the future is stored as now.
-	TimeLimit time.Duration
+	ConnectionID string // The agent connection that reported it.
+	ScriptID     *string
+	Detail       any
+	StartedAt    time.Time // By the agent's clock. A time in the future is stored as now.
+	TimeLimit    time.Duration
 }
 
 // RecordStarted stores a command as running, unless its id exists.
 func (s *Service) RecordStarted(ctx context.Context, tx *postgres.Tx, started Started) error {
 	inserted, err := Query(ctx, tx, `
-		INSERT INTO commands (id, machine_id, kind, script_id, state, detail, time_limit, created_at, started_at)
+		INSERT INTO commands (id, machine_id, kind, script_id, state, detail, time_limit, created_at, started_at,
+			connection_id)
 		VALUES ($1, $2, $3, (SELECT id FROM scripts WHERE id = $4 FOR KEY SHARE), 'running', $5, $6,
-			least($7::timestamptz, $8), least($7, $8))
+			least($7::timestamptz, $8), least($7, $8), $9)
 		ON CONFLICT (id) DO NOTHING
 		RETURNING`+Columns,
 		started.ID, started.MachineID, started.Kind, started.ScriptID, started.Detail, started.TimeLimit,
-		started.StartedAt, s.clock.Now())
+		started.StartedAt, s.clock.Now(), started.ConnectionID)
 	if err != nil {
 		return fmt.Errorf("insert started command %s: %w", started.ID, err)
 	}
@@ -87,12 +89,13 @@ func (s *Service) FinishInTx(ctx context.Context, tx *postgres.Tx, target Target
 }
 
 // InterruptUnlisted fails the machine's running commands that are not in openIDs: the agent has
-// restarted and no longer knows them.
-func (s *Service) InterruptUnlisted(ctx context.Context, machineID string, openIDs []string) error {
+// restarted and no longer knows them. It spares those of a connection newer than connectionID,
+// which a hello that was delayed on another replica cannot list.
+func (s *Service) InterruptUnlisted(ctx context.Context, machineID, connectionID string, openIDs []string) error {
 	return s.db.InTx(ctx, func(tx *postgres.Tx) error {
 		return s.failWhere(ctx, tx, protocol.EndReasonInterrupted,
-			`machine_id = $3 AND finished_at IS NULL AND state = 'running'
-			AND id::text <> ALL(SELECT lower(unnest($4::text[])))`, machineID, openIDs)
+			`machine_id = $3 AND finished_at IS NULL AND state = 'running' AND connection_id < $4
+			AND id::text <> ALL(SELECT lower(unnest($5::text[])))`, machineID, connectionID, openIDs)
 	})
 }
 

@@ -64,6 +64,17 @@ func TestSuccessReachesPhone(t *testing.T) {
 	})
 }
 
+func TestInstallWhoseGrantNeverArrivedExpires(t *testing.T) {
+	f := newFixture(t)
+	installID := f.queueInstall()
+	require.True(t, f.agent.Claim(installID))
+
+	f.agent.SendResult(protocol.CommandResult{ID: installID, Failure: new(protocol.CommandFailureNotDelivered)})
+
+	listed := apitest.Decode[protocol.InstallList](f.owner.Get("/machines/"+f.machine.ID+"/installs"), http.StatusOK)
+	assert.Equal(t, protocol.RunStateExpired, listed.Items[0].State)
+}
+
 func TestSecondTapReturnsUnfinishedInstall(t *testing.T) {
 	f := newFixture(t)
 	firstID := f.queueInstall()

@@ -39,6 +39,9 @@ func (s *Service) Record(ctx context.Context, agent machines.Agent, result proto
 	outcome := commands.Outcome{State: protocol.RunStateSucceeded}
 	if failure != nil {
 		outcome = commands.Outcome{State: protocol.RunStateFailed, Reason: (*string)(failure)}
+		if *failure == protocol.CommandFailureNotDelivered {
+			outcome.State = protocol.RunStateExpired
+		}
 	}
 	if target.Kind == commands.KindTest && result.Measurements != nil {
 		outcome.Detail = result.Measurements

@@ -29,13 +29,13 @@ func IsFinal(state protocol.RunState) bool {
 
 // ApplyReport stores an agent's report. Repeating a report changes nothing, and a report about
 // another machine's run is ignored.
-func (s *Service) ApplyReport(ctx context.Context, machineID string, report protocol.RunReport) error {
+func (s *Service) ApplyReport(ctx context.Context, machineID, connectionID string, report protocol.RunReport) error {
 	if report.State != protocol.RunStateRunning && !IsFinal(report.State) {
 		return problem.Newf(protocol.ProblemCodeInvalidRequest, "an agent cannot report the state %q", report.State)
 	}
 	target := commands.Target{Kind: commands.KindRun, MachineID: machineID, ID: report.ID}
 	if report.Source != protocol.RunSourcePhone {
-		return s.applyLocalReport(ctx, target, report)
+		return s.applyLocalReport(ctx, target, connectionID, report)
 	}
 	if !IsFinal(report.State) {
 		return s.updateProgress(ctx, target, report)
@@ -50,11 +50,12 @@ func (s *Service) ApplyReport(ctx context.Context, machineID string, report prot
 }
 
 // applyLocalReport handles a run that the agent started itself, whose first report can be any.
-func (s *Service) applyLocalReport(ctx context.Context, target commands.Target, report protocol.RunReport) error {
+func (s *Service) applyLocalReport(ctx context.Context, target commands.Target, connectionID string, report protocol.RunReport) error {
 	local, err := s.describeLocalRun(ctx, target, report)
 	if err != nil {
 		return err
 	}
+	local.ConnectionID = connectionID
 	if !IsFinal(report.State) {
 		if err := s.db.InTx(ctx, func(tx *postgres.Tx) error { return s.commands.RecordStarted(ctx, tx, local) }); err != nil {
 			return err

@@ -80,22 +80,24 @@ func (h *Hub) handleHello(ctx context.Context, agent *agentConnection, hello pro
 	if err := h.services.Scripts.Synchronize(ctx, agent.MachineID, hello.Scripts.Items); err != nil {
 		return err
 	}
-	if err := h.services.Commands.InterruptUnlisted(ctx, agent.MachineID, hello.OpenIds); err != nil {
-		return err
-	}
 
 	// Events reach the agent from here on, and deliverState covers all earlier ones.
 	agent.send(protocol.ServerMessage{Welcome: &owner})
 	agent.isReady.Store(true)
 	h.services.Bus.Publish(events.Event{Kind: events.KindAgentConnected, MachineID: agent.MachineID, ID: agent.id})
 	h.services.Bus.Publish(events.Event{Kind: events.KindMachine, MachineID: agent.MachineID})
-	return h.deliverState(ctx, agent)
+	if err := h.deliverState(ctx, agent); err != nil {
+		return err
+	}
+	// This follows the offers, so that a command whose old claim another replica is still handling
+	// is either offered again or interrupted.
+	return h.services.Commands.InterruptUnlisted(ctx, agent.MachineID, agent.id, hello.OpenIds)
 }
 
 func (h *Hub) handleAgentMessage(ctx context.Context, agent *agentConnection, message protocol.AgentMessage) error {
 	switch {
 	case message.Run != nil:
-		return h.services.Runs.ApplyReport(ctx, agent.MachineID, *message.Run)
+		return h.services.Runs.ApplyReport(ctx, agent.MachineID, agent.id, *message.Run)
 	case message.Result != nil:
 		return h.Hooks.ResultReceived(ctx, agent.Agent, *message.Result)
 	case message.Alert != nil:
@@ -103,7 +105,7 @@ func (h *Hub) handleAgentMessage(ctx context.Context, agent *agentConnection, me
 	case message.TestProgress != nil:
 		return h.Hooks.TestProgressReceived(ctx, agent.Agent, *message.TestProgress)
 	case message.Claim != nil:
-		answers, err := h.services.Commands.Claim(ctx, agent.MachineID, message.Claim.ID)
+		answers, err := h.services.Commands.Claim(ctx, agent.MachineID, agent.id, message.Claim.ID)
 		for _, answer := range answers {
 			agent.send(answer)
 		}
