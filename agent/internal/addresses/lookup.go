@@ -35,6 +35,13 @@ type wanLookup struct {
 	isSeenAsPrivate bool
 }
 
+// serverAnswer is what the server sees over one address family.
+type serverAnswer struct {
+	isReached bool
+	isPrivate bool
+	public    netip.Addr
+}
+
 // familyClient makes HTTP requests over one address family.
 type familyClient struct {
 	client   *http.Client
@@ -69,47 +76,48 @@ func newFamilyClient(network string, isFamily func(netip.Addr) bool) familyClien
 // is empty, it asks echoURL over each family that still has no public address.
 func (r wanResolver) lookUp(ctx context.Context, serverURL, echoURL string) wanLookup {
 	var lookup wanLookup
-	results := map[*familyLookup]familyClient{&lookup.ipv4: r.ipv4, &lookup.ipv6: r.ipv6}
-	for result, family := range results {
-		if serverURL == "" {
-			break
-		}
-		address, isPublic, err := family.askServer(ctx, strings.TrimSuffix(serverURL, "/")+"/address")
-		if err != nil {
-			slog.Debug("WAN look-up failed", "error", err)
-			continue
-		}
-		lookup.isServerReached = true
-		switch {
-		case !isPublic:
-			lookup.isSeenAsPrivate = true
-			result.isUnknowable = echoURL == ""
-		case family.isFamily(address):
-			result.public = address
+	if serverURL != "" {
+		addressURL := strings.TrimSuffix(serverURL, "/") + "/address"
+		ipv4, ipv6 := r.ipv4.askServer(ctx, addressURL), r.ipv6.askServer(ctx, addressURL)
+		lookup = wanLookup{
+			ipv4:            familyLookup{public: ipv4.public, isUnknowable: ipv4.isPrivate && echoURL == ""},
+			ipv6:            familyLookup{public: ipv6.public, isUnknowable: ipv6.isPrivate && echoURL == ""},
+			isServerReached: ipv4.isReached || ipv6.isReached,
+			isSeenAsPrivate: ipv4.isPrivate || ipv6.isPrivate,
 		}
 	}
 	if echoURL == "" || (serverURL != "" && !lookup.isSeenAsPrivate) {
 		return lookup
 	}
-	for result, family := range results {
-		if !result.public.IsValid() {
-			result.public = family.askEchoService(ctx, echoURL)
-		}
+	if !lookup.ipv4.public.IsValid() {
+		lookup.ipv4.public = r.ipv4.askEchoService(ctx, echoURL)
+	}
+	if !lookup.ipv6.public.IsValid() {
+		lookup.ipv6.public = r.ipv6.askEchoService(ctx, echoURL)
 	}
 	return lookup
 }
 
-func (c familyClient) askServer(ctx context.Context, addressURL string) (address netip.Addr, isPublic bool, err error) {
+func (c familyClient) askServer(ctx context.Context, addressURL string) serverAnswer {
 	body, err := c.fetchBody(ctx, addressURL)
 	if err != nil {
-		return netip.Addr{}, false, err
+		slog.Debug("WAN look-up failed", "error", err)
+		return serverAnswer{}
 	}
-	var answer protocol.ClientAddress
-	if err := json.Unmarshal(body, &answer); err != nil {
-		return netip.Addr{}, false, fmt.Errorf("parse the answer of %s: %w", addressURL, err)
+	var seen protocol.ClientAddress
+	if json.Unmarshal(body, &seen) != nil {
+		return serverAnswer{}
 	}
-	address, err = netip.ParseAddr(answer.IP)
-	return address.Unmap(), answer.IsPublic, err
+	address, err := netip.ParseAddr(seen.IP)
+	if err != nil {
+		return serverAnswer{}
+	}
+	answer := serverAnswer{isReached: true, isPrivate: !seen.IsPublic}
+	// Behind NAT64, a request over IPv6 arrives from the translator's IPv4 address.
+	if seen.IsPublic && c.isFamily(address.Unmap()) {
+		answer.public = address.Unmap()
+	}
+	return answer
 }
 
 // askEchoService returns the zero address unless the body is a public address of this family.
