@@ -112,10 +112,12 @@ func (c familyClient) askServer(ctx context.Context, addressURL string) serverAn
 	if err != nil {
 		return serverAnswer{}
 	}
+	// A zone can hold any text, which would reach scripts as HOSTDECK_NEW_IP.
+	address = address.Unmap().WithZone("")
 	answer := serverAnswer{isReached: true, isPrivate: !seen.IsPublic}
 	// Behind NAT64, a request over IPv6 arrives from the translator's IPv4 address.
-	if seen.IsPublic && c.isFamily(address.Unmap()) {
-		answer.public = address.Unmap()
+	if seen.IsPublic && c.isFamily(address) {
+		answer.public = address
 	}
 	return answer
 }

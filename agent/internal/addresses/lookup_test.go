@@ -51,19 +51,33 @@ func TestPublicAnswerSkipsEchoService(t *testing.T) {
 	assert.Zero(t, echo.requestCount.Load())
 }
 
-func TestLookupOverIPv6FillsOnlyIPv6(t *testing.T) {
+func startIPv6TextServer(t *testing.T, body string) *textServer {
+	t.Helper()
 	listener, err := net.Listen("tcp6", "[::1]:0")
 	if err != nil {
 		t.Skipf("no IPv6 loopback: %v", err)
 	}
-	server := newTextServer(t, formatAnswer("2001:db8::1", true))
+	server := newTextServer(t, body)
 	_ = server.Listener.Close()
 	server.Listener = listener
 	server.Start()
+	return server
+}
+
+func TestLookupOverIPv6FillsOnlyIPv6(t *testing.T) {
+	server := startIPv6TextServer(t, formatAnswer("2001:db8::1", true))
 
 	lookup := newWANResolver().lookUp(t.Context(), server.URL, "")
 
 	assert.Equal(t, wanLookup{isServerReached: true, ipv6: newPublicLookup("2001:db8::1")}, lookup)
+}
+
+func TestZoneOfServerAnswerIsDropped(t *testing.T) {
+	server := startIPv6TextServer(t, formatAnswer("2001:db8::1%any text", true))
+
+	lookup := newWANResolver().lookUp(t.Context(), server.URL, "")
+
+	assert.Equal(t, newPublicLookup("2001:db8::1"), lookup.ipv6)
 }
 
 func TestPrivateAnswerWithoutEchoURLIsUnknowable(t *testing.T) {
