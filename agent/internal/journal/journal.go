@@ -61,10 +61,13 @@ func Open(dataDirectory string, send func(protocol.AgentMessage)) (*Journal, err
 		return nil, err
 	}
 	for _, file := range files {
-		if filepath.Ext(file.Name()) != entryExtension {
-			continue
+		switch path := filepath.Join(journal.directory, file.Name()); filepath.Ext(path) {
+		case entryExtension:
+			err = journal.load(path)
+		case statefile.TemporaryExtension: // The agent was killed during a write.
+			err = os.Remove(path)
 		}
-		if err := journal.load(filepath.Join(journal.directory, file.Name())); err != nil {
+		if err != nil {
 			return nil, err
 		}
 	}

@@ -104,6 +104,17 @@ func TestDamagedEntryDoesNotAffectOthers(t *testing.T) {
 	assert.Equal(t, []protocol.AgentMessage{newSuccess("intact")}, sent.List())
 }
 
+func TestFileOfInterruptedWriteIsDeleted(t *testing.T) {
+	dataDirectory := t.TempDir()
+	openJournal(t, dataDirectory)
+	path := filepath.Join(dataDirectory, "journal", "a.json"+statefile.TemporaryExtension)
+	require.NoError(t, os.WriteFile(path, []byte("{"), statefile.FileMode))
+
+	openJournal(t, dataDirectory)
+
+	assert.NoFileExists(t, path)
+}
+
 func TestIDCannotNameFileOutsideJournal(t *testing.T) {
 	dataDirectory := t.TempDir()
 	opened, _ := openJournal(t, dataDirectory)

@@ -18,6 +18,8 @@ const (
 	// FileMode and DirectoryMode grant access to the owner alone.
 	FileMode      fs.FileMode = 0o600
 	DirectoryMode fs.FileMode = 0o700
+	// TemporaryExtension ends the name of a file that SaveUnflushed has not yet renamed.
+	TemporaryExtension = ".tmp"
 )
 
 var (
@@ -103,7 +105,7 @@ func SaveUnflushed[T any](path string, version int, value T) error {
 	if err != nil {
 		return err
 	}
-	temporaryPath := path + ".tmp"
+	temporaryPath := path + TemporaryExtension
 	if err := os.WriteFile(temporaryPath, content, FileMode); err != nil {
 		_ = os.Remove(temporaryPath)
 		return ExplainWriteError(err)
