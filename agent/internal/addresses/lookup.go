@@ -69,7 +69,13 @@ func newFamilyClient(network string, isFamily func(netip.Addr) bool) familyClien
 		},
 		TLSHandshakeTimeout: lookupTimeout,
 	}
-	return familyClient{client: &http.Client{Transport: transport, Timeout: lookupTimeout}, isFamily: isFamily}
+	client := &http.Client{
+		Transport: transport,
+		Timeout:   lookupTimeout,
+		// A redirect would let the answering host send requests into this computer's network.
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
+	return familyClient{client: client, isFamily: isFamily}
 }
 
 // lookUp asks the server over each family. If the server sees a private address or serverURL

@@ -80,6 +80,16 @@ func TestZoneOfServerAnswerIsDropped(t *testing.T) {
 	assert.Equal(t, newPublicLookup("2001:db8::1"), lookup.ipv6)
 }
 
+func TestRedirectIsNotFollowed(t *testing.T) {
+	target := startTextServer(t, formatAnswer("203.0.113.1", true))
+	server := httptest.NewServer(http.RedirectHandler(target.URL, http.StatusFound))
+	t.Cleanup(server.Close)
+
+	newWANResolver().lookUp(t.Context(), server.URL, "")
+
+	assert.Zero(t, target.requestCount.Load())
+}
+
 func TestPrivateAnswerWithoutEchoURLIsUnknowable(t *testing.T) {
 	server := startTextServer(t, formatAnswer("192.168.1.5", false))
 

@@ -8,6 +8,7 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"hostdeck/agent/internal/journal"
@@ -65,6 +66,10 @@ func NewDispatcher(options Options) *Dispatcher {
 // HandleOffer claims command unless the agent already holds it. While the agent shuts down, the
 // command stays with the server for the next agent process.
 func (d *Dispatcher) HandleOffer(command protocol.Command) {
+	// The id reaches the script as HOSTDECK_RUN_ID, so the server must not choose its text freely.
+	if parsed, err := uuid.Parse(command.ID); command.Run != nil && (err != nil || parsed.String() != command.ID) {
+		return
+	}
 	d.mutex.Lock()
 	defer d.mutex.Unlock()
 	if d.ctx.Err() != nil || d.claims[command.ID] != nil || d.options.Journal.Has(command.ID) {

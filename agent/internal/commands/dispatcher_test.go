@@ -19,7 +19,7 @@ import (
 	"hostdeck/server/protocol"
 )
 
-const commandID = "command-1"
+const commandID = "01a2fe5f-f601-710d-8e3d-e5ada42c92af"
 
 var (
 	// installCommand ends at once, and testCommand when it is stopped.
@@ -85,6 +85,14 @@ func TestOfferIsClaimedAndNotStarted(t *testing.T) {
 
 	assert.Equal(t, 1, f.countClaims())
 	assert.Zero(t, f.countStarts())
+}
+
+func TestRunWhoseIDIsNoUUIDIsNotClaimed(t *testing.T) {
+	f := newFixture(t)
+
+	f.HandleOffer(protocol.Command{ID: "../any text", Run: runCommand.Run})
+
+	assert.Zero(t, f.countClaims())
 }
 
 func TestGrantedCommandReportsItsResult(t *testing.T) {

@@ -19,7 +19,7 @@ import (
 	"hostdeck/server/protocol"
 )
 
-const runID = "run-1"
+const runID = "01a2fe5f-f601-710d-8e3d-e5ada42c92af"
 
 // fixture is a daemon with a fake server. Its methods reach the daemon through the control socket.
 type fixture struct {
