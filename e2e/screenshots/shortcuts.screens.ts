@@ -31,6 +31,14 @@ test('VNC', async ({ page, server, owner, pairMac }) => {
   await captureScreen(page, 'vnc-machine-offline');
 });
 
+test('VNC favorite with screen sharing off', async ({ page, sampleAccount }) => {
+  sampleAccount.macs.desktop.agent.updateInfo({ vncAvailable: false });
+  await signIn(page, sampleAccount);
+  await openTab(page, 'Favorites');
+  await getButton(page, 'VNC, Studio, Screen sharing off').click();
+  await captureScreen(page, 'vnc-sharing-off');
+});
+
 test('favorites', async ({ page, context, sampleAccount }) => {
   const { client, macs } = sampleAccount;
   for (const { machineId } of Object.values(macs)) {
@@ -45,6 +53,8 @@ test('favorites', async ({ page, context, sampleAccount }) => {
   await captureScreen(page, 'favorites', [390, 320]);
   await getButton(page, /^Back up projects, Studio/).click();
   await captureScreen(page, 'favorites-running');
+  await getButton(page, 'Back up projects, Studio, Succeeded just now').waitFor();
+  await captureScreen(page, 'favorites-succeeded');
   await context.setOffline(true);
   await captureScreen(page, 'favorites-offline');
 });

@@ -1,4 +1,5 @@
-import { getButton } from '../support/appActions';
+import { changePassword } from '../../src/api/generated';
+import { getButton, signIn } from '../support/appActions';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -37,6 +38,14 @@ test('sign-up closed', async ({ page }) => {
   await getButton(page, 'Create account').click();
   await page.getByText('Sign-up is closed').waitFor();
   await captureScreen(page, 'create-account-closed');
+});
+
+test('session ended', async ({ page, owner }) => {
+  await signIn(page, owner);
+  const body = { currentPassword: owner.password, newPassword: 'changed elsewhere' };
+  await changePassword({ client: owner.client, body });
+  await page.getByText('Your session has ended').waitFor();
+  await captureScreen(page, 'sign-in-session-ended');
 });
 
 test('failed start', async ({ page }) => {

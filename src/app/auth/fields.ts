@@ -4,7 +4,7 @@ const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt's input limit. */
 const MAX_PASSWORD_BYTES = 72;
 const MAX_EMAIL_LENGTH = 254;
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const CODE_LENGTH = 8;
 
 export const emailField = z

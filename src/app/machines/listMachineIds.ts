@@ -19,11 +19,16 @@ function matchesQuery(machine: Machine, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
 }
 
-/** The ids, by name, of the machines that have `role` and contain every word of `query`. */
+/** Online machines first, then by name. */
+function compareMachines(first: Machine, second: Machine): number {
+  return Number(second.online) - Number(first.online) || collator.compare(first.name, second.name);
+}
+
+/** The sorted ids of the machines that have `role` and contain every word of `query`. */
 export function listMachineIds(machines: Machine[], role: MachineRole, query: string): string[] {
   const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   return machines
     .filter((machine) => machine.role === role && matchesQuery(machine, terms))
-    .sort((first, second) => collator.compare(first.name, second.name))
+    .sort(compareMachines)
     .map(({ id }) => id);
 }

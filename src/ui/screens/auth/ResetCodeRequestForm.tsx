@@ -31,7 +31,7 @@ export function ResetCodeRequestForm({ serverAddress, email, onSent }: Props) {
   return (
     <>
       <Text color="textMuted">
-        Enter the address you sign in with, and we’ll e-mail you a code to set a new password.
+        Enter the address you sign in with to get a code for setting a new password.
       </Text>
       <TextField
         control={form.control}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getListErrorMessage } from '../../../api/errorMessages';
 import { favoritesResource } from '../../../app/favorites/favoritesResource';
-import { useResource, useResourceValue } from '../../../app/hooks/useResource';
+import { useResource, useResourceStatus, useResourceValue } from '../../../app/hooks/useResource';
 import { machinesResource } from '../../../app/machines/machinesResource';
 import { EmptyState } from '../../components/EmptyState';
 import { ListView } from '../../components/ListView';
@@ -31,6 +31,7 @@ function SkeletonGrid() {
 export function FavoritesScreen({ navigation }: HomeTabProps<'Favorites'>) {
   const { shortcuts, sheets } = useShortcuts();
   const { data: favorites, error, refresh } = useResource(favoritesResource, {});
+  const machinesStatus = useResourceStatus(machinesResource, {});
   const machineIds = useResourceValue(machinesResource, {}, (machines) =>
     machines?.map(({ id }) => id),
   );
@@ -40,12 +41,12 @@ export function FavoritesScreen({ navigation }: HomeTabProps<'Favorites'>) {
     <>
       <ListView
         items={tiles}
-        errorMessage={getListErrorMessage(error, tiles !== undefined)}
+        errorMessage={getListErrorMessage(error ?? machinesStatus.error, tiles !== undefined)}
         columnCount={COLUMN_COUNT}
         gap={TILE_GAP}
         getKey={(favorite) => favorite.id}
         renderItem={(favorite) => <FavoriteTile favorite={favorite} shortcuts={shortcuts} />}
-        onRefresh={refresh}
+        onRefresh={() => Promise.all([refresh(), machinesStatus.refresh()])}
         skeleton={<SkeletonGrid />}
         footer={
           <Text variant="caption" color="textMuted" align="center">

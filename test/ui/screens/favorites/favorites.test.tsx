@@ -41,9 +41,9 @@ test('explains how to add the first favorite', async () => {
   expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
 });
 
-test('offers Retry when the favorites cannot be loaded', async () => {
+test.each(['GET /favorites', 'GET /machines'])('offers Retry when %s fails', async (route) => {
   const { relay } = createScriptFixture();
-  relay.fail('GET /favorites', 500, 'internal');
+  relay.fail(route, 500, 'internal');
   await renderApp({ relay });
 
   await pressControl('Favorites', 'tab');

@@ -81,6 +81,17 @@ describe('list', () => {
     ]);
   });
 
+  test('lists online machines before offline ones', async () => {
+    const relay = createRelay();
+    relay.machines.add({ name: 'Mac 1', online: false });
+    relay.machines.add({ name: 'Mac 2' });
+
+    await renderApp({ relay });
+
+    const names = screen.getAllByText(/^Mac \d$/).map((text) => text.props.children);
+    expect(names).toEqual(['Mac 2', 'Mac 1']);
+  });
+
   test('refetches on pull to refresh', async () => {
     const { relay } = await renderApp({ relay: createRelayWithMachines(1) });
     const requestCount = relay.getRequests('GET /machines').length;
