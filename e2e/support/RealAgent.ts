@@ -8,7 +8,8 @@ import { waitUntil } from '../../dev/stack/waitUntil';
 
 /** The real agent binary, with its data and scripts under `directory`. */
 export class RealAgent {
-  private daemon?: ManagedProcess;
+  readonly dataDirectory: string;
+  daemon?: ManagedProcess;
   private readonly command: string;
   private readonly env: Record<string, string>;
 
@@ -17,11 +18,13 @@ export class RealAgent {
     readonly directory: string,
   ) {
     this.command = path.join(binaryDirectory, 'hostdeck-agent');
-    this.env = { HOSTDECK_DATA_DIRECTORY: path.join(directory, 'agent') };
+    this.dataDirectory = path.join(directory, 'agent');
+    this.env = { HOSTDECK_DATA_DIRECTORY: this.dataDirectory };
   }
 
-  start(serverUrl: string): void {
-    this.daemon = new ManagedProcess(this.command, ['run', '--server', serverUrl], this.env);
+  start(serverUrl: string, onLine?: (line: string) => void): void {
+    const args = ['run', '--server', serverUrl];
+    this.daemon = new ManagedProcess(this.command, args, this.env, onLine);
   }
 
   async stop(): Promise<void> {
@@ -41,6 +44,13 @@ export class RealAgent {
       return this.getPairingCodes().length > 0;
     });
     return this.getPairingCodes().at(-1) ?? '';
+  }
+
+  async isConnected(): Promise<boolean> {
+    this.daemon?.assertRunning();
+    // The command fails until the daemon has opened its control socket.
+    const status = await this.runCommand('status', '--json').catch(() => '{}');
+    return JSON.parse(status).connection === 'connected';
   }
 
   /** Runs a CLI command and returns its standard output. */
