@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LinkRow } from './rows/LinkRow';
 import { Sheet } from './Sheet';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   description?: string;
   icon: LucideIcon;

@@ -57,6 +57,8 @@ export function RaisedSurface(props: Props) {
         buttonStyle={{
           backgroundColor: props.faceColor,
           depthColor: props.edgeColor,
+          // These two layers are placed with StyleSheet.absoluteFillObject,
+          // which React Native 0.86 lacks.
           backgroundActive: colors.transparent,
           shadowColor: colors.transparent,
           borderRadius: radius.button,

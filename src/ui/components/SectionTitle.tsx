@@ -18,6 +18,13 @@ export function SectionTitle({ title, detail }: { title: string; detail?: string
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.md, paddingTop: space.xs },
-  title: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingTop: space.xs,
+  },
+  title: { flexShrink: 1 },
 });

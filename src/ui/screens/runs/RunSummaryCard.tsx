@@ -30,7 +30,7 @@ function describeMachineClock({ scheduledFor }: Run, timeZone: string | undefine
   if (!scheduledFor || !timeZone || !isTimeZoneSupported(timeZone)) return null;
   const { timeOfDay } = readWallClock(new Date(scheduledFor), timeZone);
   if (timeOfDay === formatClock(scheduledFor)) return null;
-  return `In your time. It was due at ${timeOfDay} on the computer.`;
+  return `Your time; due at ${timeOfDay} on the computer.`;
 }
 
 export function RunSummaryCard({ run, machineName }: { run: Run; machineName: string }) {

@@ -26,6 +26,7 @@ const END_EXPLANATIONS: Record<EndReason, (machineName: string) => string | null
 
 /** Why the run waits, or why it ended without an exit code of its own. */
 export function explainRun(run: Run, machineName: string): string | null {
+  if (run.stopRequested && isRunActive(run)) return `Waiting for ${machineName} to end it.`;
   if (run.state === 'queued' && run.expiresAt) {
     return `Waiting for ${machineName} until ${formatClock(run.expiresAt)}. After that it will not start.`;
   }
