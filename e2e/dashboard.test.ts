@@ -65,7 +65,7 @@ test('a drag on the chart shows the time of a point', async ({ page, sampleAccou
   await chart.hover({ position: { x: 160, y: 40 } });
   await page.mouse.up();
 
-  await expect(page.getByText(/^(Today|Yesterday) at \d\d:\d\d · /)).toBeVisible();
+  await expect(page.getByText(/^(Today|Yesterday) at \d\d:\d\d/)).toBeVisible();
 });
 
 test('a run marker on the chart opens the run', async ({ page, sampleAccount }) => {

@@ -21,7 +21,7 @@ export const TEST_TYPES: Record<TestType, TestAppearance> = {
     label: 'Speed test',
     icon: Gauge,
     color: 'network',
-    method: 'Measured between the computer and your Hostdeck server.',
+    method: 'Measured between the computer and your server.',
   },
   ssd: {
     label: 'SSD test',
