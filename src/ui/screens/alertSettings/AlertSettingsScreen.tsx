@@ -46,7 +46,7 @@ export function AlertSettingsScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader title="Alert settings" />}
+      header={<ScreenHeader title="Alerts settings" />}
       banner={<OfflineBanner />}
       onRefresh={refresh}
     >

@@ -52,7 +52,7 @@ export function InboxToolbar({ unreadCount }: { unreadCount: number }) {
       <IconButton
         icon={SlidersHorizontal}
         color="textMuted"
-        accessibilityLabel="Alert settings"
+        accessibilityLabel="Alerts settings"
         onPress={() => navigation.navigate('AlertSettings')}
       />
     </View>

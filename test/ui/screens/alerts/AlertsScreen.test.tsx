@@ -39,7 +39,7 @@ test('an empty inbox leads to the settings', async () => {
 
   await pressControl('Choose alerts');
 
-  expect(screen.getByRole('heading', { name: 'Alert settings' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Alerts settings' })).toBeVisible();
 });
 
 test('groups alerts by day', async () => {
