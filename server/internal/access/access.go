@@ -78,6 +78,15 @@ func Authorize(ctx context.Context, q postgres.Querier, userID, machineID string
 	return grants[0], nil
 }
 
+// LockShare is Authorize for a guest's write. The share cannot change until tx ends.
+func LockShare(ctx context.Context, tx *postgres.Tx, grant Grant, permission Permission) error {
+	if _, err := tx.Exec(ctx, `SELECT FROM shares WHERE id = $1 FOR SHARE`, grant.ShareID); err != nil {
+		return fmt.Errorf("lock share: %w", err)
+	}
+	_, err := Authorize(ctx, tx, grant.UserID, grant.MachineID, permission)
+	return err
+}
+
 // ListGrantsByMachine returns the grants of the owner and of every active guest.
 func ListGrantsByMachine(ctx context.Context, q postgres.Querier, machineID string) ([]Grant, error) {
 	return queryGrants(ctx, q, `WHERE machine_id = $1`, machineID)
@@ -86,6 +95,15 @@ func ListGrantsByMachine(ctx context.Context, q postgres.Querier, machineID stri
 // ListGrantsByUser returns a grant for every machine that the user owns or is a guest of.
 func ListGrantsByUser(ctx context.Context, q postgres.Querier, userID string) ([]Grant, error) {
 	return queryGrants(ctx, q, `WHERE user_id = $1`, userID)
+}
+
+// IndexByMachine returns the grants of one user by machine id.
+func IndexByMachine(grants ...Grant) map[string]Grant {
+	grantByMachineID := make(map[string]Grant, len(grants))
+	for _, grant := range grants {
+		grantByMachineID[grant.MachineID] = grant
+	}
+	return grantByMachineID
 }
 
 func queryGrants(ctx context.Context, q postgres.Querier, condition string, args ...any) ([]Grant, error) {

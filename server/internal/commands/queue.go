@@ -4,11 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
+	"hostdeck/server/internal/access"
 	"hostdeck/server/internal/ids"
 	"hostdeck/server/internal/postgres"
 	"hostdeck/server/internal/problem"
@@ -28,13 +28,15 @@ const (
 // ErrBusy means that an unfinished command has the request's ExclusiveKey or ScriptID.
 var ErrBusy = errors.New("an unfinished command has the same exclusive key")
 
+// guestPermissionByKind lists the kinds that a guest can request. Any other maps to access.Owner.
+var guestPermissionByKind = map[Kind]access.Permission{KindRun: access.Run, KindPhoto: access.Photo}
+
 // Request describes a command to queue.
 type Request struct {
 	Kind           Kind
-	MachineID      string
+	Grant          access.Grant // The requester and the machine.
 	ScriptID       *string
-	RequestedBy    *string
-	IdempotencyKey *string // Unique for each RequestedBy.
+	IdempotencyKey *string // Unique for each requester.
 	ExclusiveKey   *string // Unique among the machine's unfinished commands.
 	Message        protocol.Command
 	Detail         any
@@ -44,21 +46,8 @@ type Request struct {
 // Enqueue stores a command and has it offered to the agent. For a repeated IdempotencyKey it
 // returns the command of the first request.
 func (s *Service) Enqueue(ctx context.Context, request Request) (Command, error) {
-	now := s.clock.Now()
 	request.Message.ID = ids.New()
-	command, err := queryOne(ctx, s.db, `
-		INSERT INTO commands (id, machine_id, kind, script_id, state, requested_by, idempotency_key,
-			exclusive_key, message, detail, time_limit, created_at, expires_at)
-		SELECT $1, $2, $3, $4, 'queued', $5, $6, $7, $8, coalesce($9::jsonb, '{}'), $10, $11, $12
-		FROM (SELECT count(*) FILTER (WHERE state <> 'running') AS waiting_count,
-				count(*) FILTER (WHERE script_id = $4) AS same_script_count
-			FROM commands WHERE machine_id = $2 AND finished_at IS NULL) AS unfinished
-		WHERE waiting_count < $13 AND same_script_count = 0
-		ON CONFLICT DO NOTHING
-		RETURNING`+Columns,
-		request.Message.ID, request.MachineID, request.Kind, request.ScriptID, request.RequestedBy,
-		request.IdempotencyKey, request.ExclusiveKey, request.Message, request.Detail, request.TimeLimit,
-		now, now.Add(QueueLifetime), MaxWaiting)
+	command, err := s.insertAuthorized(ctx, request)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return s.resolveConflict(ctx, request)
 	}
@@ -70,11 +59,45 @@ func (s *Service) Enqueue(ctx context.Context, request Request) (Command, error)
 	return command, nil
 }
 
+// insertAuthorized checks a guest's share again under a lock, so that a concurrent revocation
+// either refuses the request or finds the command and cancels it.
+func (s *Service) insertAuthorized(ctx context.Context, request Request) (command Command, err error) {
+	if request.Grant.IsOwner() {
+		return s.insertQueued(ctx, s.db, request)
+	}
+	err = s.db.InTx(ctx, func(tx *postgres.Tx) error {
+		// The insert goes first: a deletion also locks the machine or the user before the share.
+		if command, err = s.insertQueued(ctx, tx, request); err != nil {
+			return err
+		}
+		return access.LockShare(ctx, tx, request.Grant, guestPermissionByKind[request.Kind])
+	})
+	return command, err
+}
+
+// insertQueued returns pgx.ErrNoRows after a conflict.
+func (s *Service) insertQueued(ctx context.Context, q postgres.Querier, request Request) (Command, error) {
+	now := s.clock.Now()
+	return queryOne(ctx, q, `
+		INSERT INTO commands (id, machine_id, kind, script_id, state, requested_by, idempotency_key,
+			exclusive_key, message, detail, time_limit, created_at, expires_at)
+		SELECT $1, $2, $3, $4, 'queued', $5, $6, $7, $8, coalesce($9::jsonb, '{}'), $10, $11, $12
+		FROM (SELECT count(*) FILTER (WHERE state <> 'running') AS waiting_count,
+				count(*) FILTER (WHERE script_id = $4) AS same_script_count
+			FROM commands WHERE machine_id = $2 AND finished_at IS NULL) AS unfinished
+		WHERE waiting_count < $13 AND same_script_count = 0
+		ON CONFLICT DO NOTHING
+		RETURNING`+Columns,
+		request.Message.ID, request.Grant.MachineID, request.Kind, request.ScriptID, request.Grant.UserID,
+		request.IdempotencyKey, request.ExclusiveKey, request.Message, request.Detail, request.TimeLimit,
+		now, now.Add(QueueLifetime), MaxWaiting)
+}
+
 // resolveConflict finds out why Enqueue inserted no row.
 func (s *Service) resolveConflict(ctx context.Context, request Request) (Command, error) {
 	first, err := queryOne(ctx, s.db,
 		`SELECT`+Columns+`FROM commands WHERE requested_by = $1 AND idempotency_key = $2`,
-		request.RequestedBy, request.IdempotencyKey)
+		request.Grant.UserID, request.IdempotencyKey)
 	if err == nil {
 		if !first.isSameTarget(request) {
 			return Command{}, problem.New(protocol.ProblemCodeInvalidRequest, "Idempotency-Key was used for another request")
@@ -86,7 +109,7 @@ func (s *Service) resolveConflict(ctx context.Context, request Request) (Command
 	}
 
 	var waitingCount int
-	err = s.db.QueryRow(ctx, `SELECT count(*) FROM commands WHERE machine_id = $1 AND`+isWaiting, request.MachineID).
+	err = s.db.QueryRow(ctx, `SELECT count(*) FROM commands WHERE machine_id = $1 AND`+isWaiting, request.Grant.MachineID).
 		Scan(&waitingCount)
 	if err != nil {
 		return Command{}, fmt.Errorf("count waiting commands: %w", err)
@@ -99,7 +122,7 @@ func (s *Service) resolveConflict(ctx context.Context, request Request) (Command
 
 func (c Command) isSameTarget(request Request) bool {
 	isSameScript := c.ScriptID == nil || request.ScriptID == nil || *c.ScriptID == *request.ScriptID
-	return c.Kind == request.Kind && strings.EqualFold(c.MachineID, request.MachineID) && isSameScript
+	return c.Kind == request.Kind && c.MachineID == request.Grant.MachineID && isSameScript
 }
 
 // Stop cancels a waiting command, or asks the agent to stop a running one. It returns the
@@ -129,12 +152,14 @@ func (s *Service) Stop(ctx context.Context, id string) (command Command, err err
 	return command, nil
 }
 
-// CancelWaiting cancels the user's unclaimed commands on a machine: those of the given kinds,
-// or all if kinds is empty.
-func (s *Service) CancelWaiting(ctx context.Context, tx *postgres.Tx, machineID, userID string, kinds ...Kind) error {
-	if len(kinds) == 0 {
-		kinds = []Kind{KindRun, KindTest, KindPhoto, KindInstall}
+// CancelForbidden cancels a guest's unclaimed commands that grant no longer allows.
+func (s *Service) CancelForbidden(ctx context.Context, tx *postgres.Tx, grant access.Grant) error {
+	var kinds []Kind
+	for kind, permission := range guestPermissionByKind {
+		if !grant.Allows(permission) {
+			kinds = append(kinds, kind)
+		}
 	}
 	return s.failWhere(ctx, tx, protocol.EndReasonCancelled,
-		`machine_id = $3 AND requested_by = $4 AND kind = ANY($5) AND`+isWaiting, machineID, userID, kinds)
+		`machine_id = $3 AND requested_by = $4 AND kind = ANY($5) AND`+isWaiting, grant.MachineID, grant.UserID, kinds)
 }

@@ -54,8 +54,7 @@ func (s *Service) Request(ctx context.Context, grant access.Grant, exampleID str
 
 	command, err := s.commands.Enqueue(ctx, commands.Request{
 		Kind:           commands.KindInstall,
-		MachineID:      grant.MachineID,
-		RequestedBy:    &grant.UserID,
+		Grant:          grant,
 		IdempotencyKey: idempotencyKey,
 		ExclusiveKey:   new("install " + exampleID),
 		Message:        protocol.Command{Install: &protocol.InstallCommand{ExampleID: exampleID}},

@@ -78,8 +78,7 @@ func (s *Service) Request(ctx context.Context, grant access.Grant, idempotencyKe
 
 	command, err := s.Commands.Enqueue(ctx, commands.Request{
 		Kind:           commands.KindPhoto,
-		MachineID:      grant.MachineID,
-		RequestedBy:    &grant.UserID,
+		Grant:          grant,
 		IdempotencyKey: idempotencyKey,
 		Message:        protocol.Command{Photo: &protocol.PhotoCommand{RequesterName: requesterName}},
 		TimeLimit:      timeLimit,

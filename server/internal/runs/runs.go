@@ -61,14 +61,14 @@ func (s *Service) Start(ctx context.Context, userID, scriptID string, idempotenc
 	if err != nil {
 		return protocol.Run{}, err
 	}
-	if _, err := access.Authorize(ctx, s.db, userID, script.MachineID, access.Run); err != nil {
+	grant, err := access.Authorize(ctx, s.db, userID, script.MachineID, access.Run)
+	if err != nil {
 		return protocol.Run{}, err
 	}
 	command, err := s.commands.Enqueue(ctx, commands.Request{
 		Kind:           commands.KindRun,
-		MachineID:      script.MachineID,
+		Grant:          grant,
 		ScriptID:       &script.ID,
-		RequestedBy:    &userID,
 		IdempotencyKey: idempotencyKey,
 		ExclusiveKey:   &script.ID,
 		Message:        protocol.Command{Run: &protocol.RunCommand{ScriptKey: script.Key}},

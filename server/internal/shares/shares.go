@@ -116,16 +116,8 @@ func (s *Service) applyChange(ctx context.Context, tx *postgres.Tx, share protoc
 	s.bus.PublishAfterCommit(tx, guestEvent)
 	s.bus.PublishAfterCommit(tx, favorites.NewChangedEvent(*share.GuestID))
 
-	isAllowedByKind := map[commands.Kind]bool{commands.KindRun: remaining.CanRun, commands.KindPhoto: remaining.CanPhoto}
-	for kind, isAllowed := range isAllowedByKind {
-		if isAllowed {
-			continue
-		}
-		if err := s.commands.CancelWaiting(ctx, tx, share.MachineID, *share.GuestID, kind); err != nil {
-			return err
-		}
-	}
-	return nil
+	grant := access.Grant{UserID: *share.GuestID, MachineID: share.MachineID, ShareID: &share.ID, Permissions: remaining}
+	return s.commands.CancelForbidden(ctx, tx, grant)
 }
 
 func validatePermissions(permissions protocol.Permissions) error {

@@ -5,8 +5,12 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"hostdeck/server/internal/access"
 	"hostdeck/server/internal/apitest"
+	"hostdeck/server/internal/postgres"
+	"hostdeck/server/internal/problem"
 	"hostdeck/server/protocol"
 )
 
@@ -14,6 +18,13 @@ var allPermissions = protocol.Permissions{CanView: true, CanRun: true, CanPhoto:
 
 func isMachineRemoval(event protocol.PhoneEvent) bool {
 	return event.MachineRemoved != nil
+}
+
+func isBlockingOthers(t *testing.T, tx *postgres.Tx) (isBlocking bool) {
+	t.Helper()
+	require.NoError(t, tx.QueryRow(t.Context(),
+		`SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))`).Scan(&isBlocking))
+	return isBlocking
 }
 
 func (f fixture) queueRun(user *apitest.User, scriptIndex int) string {
@@ -68,6 +79,28 @@ func TestRevocationCancelsOnlyGuestsWaitingCommands(t *testing.T) {
 	assert.False(t, agent.Claim(guestRunID))
 	assert.False(t, agent.Claim(guestPhotoID))
 	assert.True(t, agent.Claim(ownerRunID))
+}
+
+func TestRequestDuringRevocationIsNotQueued(t *testing.T) {
+	f := newFixture(t)
+	f.shareWithFriend(allPermissions)
+	db := f.server.App.DB
+	grant, err := access.Authorize(t.Context(), db, f.friend.ID, f.machine.ID, access.Photo)
+	require.NoError(t, err)
+	requestErr := make(chan error, 1)
+
+	require.NoError(t, db.InTx(t.Context(), func(tx *postgres.Tx) error {
+		require.NoError(t, f.server.App.Shares.LeaveAll(t.Context(), tx, f.friend.ID))
+		go func() {
+			_, err := f.server.App.Photos.Request(t.Context(), grant, nil)
+			requestErr <- err
+		}()
+		apitest.WaitUntil(t, func() bool { return len(requestErr) > 0 || isBlockingOthers(t, tx) })
+		return nil
+	}))
+
+	assert.ErrorIs(t, <-requestErr, problem.ErrNotFound)
+	assert.Empty(t, f.owner.ListPhotos(f.machine.ID))
 }
 
 func TestGuestCanLeave(t *testing.T) {
