@@ -3,6 +3,7 @@ package httpapi
 import (
 	"cmp"
 	"net/http"
+	"net/netip"
 	"slices"
 	"time"
 
@@ -13,6 +14,14 @@ import (
 	"hostdeck/server/internal/config"
 	"hostdeck/server/internal/problem"
 	"hostdeck/server/protocol"
+)
+
+const (
+	// reservedSignInsPerHour is what each network keeps once an account's own allowance is used up.
+	reservedSignInsPerHour = 5
+	// The prefix lengths cover what one subscriber can get, so that more addresses give no more attempts.
+	ipv4NetworkBits = 24
+	ipv6NetworkBits = 48
 )
 
 var (
@@ -29,15 +38,20 @@ var (
 
 // rateLimiter counts requests in memory, so each replica has its own allowance.
 type rateLimiter struct {
-	requests *httprate.RateLimiter
-	attempts *httprate.RateLimiter
+	requests        *httprate.RateLimiter
+	attempts        *httprate.RateLimiter
+	accountSignIns  *httprate.RateLimiter
+	reservedSignIns *httprate.RateLimiter
 }
 
 func newRateLimiter(settings config.Config) *rateLimiter {
 	headers := httprate.WithResponseHeaders(httprate.ResponseHeaders{RetryAfter: "Retry-After"})
+	noHeaders := httprate.WithResponseHeaders(httprate.ResponseHeaders{})
 	return &rateLimiter{
-		requests: httprate.NewRateLimiter(settings.RequestsPerMinute, time.Minute, headers),
-		attempts: httprate.NewRateLimiter(settings.AttemptsPerMinute, time.Minute, headers),
+		requests:        httprate.NewRateLimiter(settings.RequestsPerMinute, time.Minute, headers),
+		attempts:        httprate.NewRateLimiter(settings.AttemptsPerMinute, time.Minute, headers),
+		accountSignIns:  httprate.NewRateLimiter(settings.AttemptsPerMinute, time.Minute, noHeaders),
+		reservedSignIns: httprate.NewRateLimiter(reservedSignInsPerHour, time.Hour, headers),
 	}
 }
 
@@ -56,14 +70,24 @@ func (l *rateLimiter) checkCaller(r *http.Request, operationID string, state *re
 	return nil
 }
 
-// checkAccount also counts sign-ins by e-mail address, against guessing from many addresses.
+// checkAccount also counts sign-ins by e-mail address, against guessing from many addresses. Past
+// that limit each network keeps a few attempts, so that guessing cannot lock the owner out.
 func (l *rateLimiter) checkAccount(r *http.Request, operationID string, body map[string]any, state *requestState) error {
 	if operationID != "signIn" {
 		return nil
 	}
 	email, _ := body["email"].(string)
-	if l.attempts.OnLimit(state.writer, r, "account "+auth.NormalizeEmail(email)) {
+	email = auth.NormalizeEmail(email)
+	network := getNetwork(middleware.GetClientIPAddr(r.Context()))
+	if l.accountSignIns.OnLimit(state.writer, r, email) && l.reservedSignIns.OnLimit(state.writer, r, network.String()+" "+email) {
 		return errRateLimited
 	}
 	return nil
+}
+
+func getNetwork(address netip.Addr) netip.Prefix {
+	if address.Is4() {
+		return netip.PrefixFrom(address, ipv4NetworkBits).Masked()
+	}
+	return netip.PrefixFrom(address, ipv6NetworkBits).Masked()
 }

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -29,15 +30,32 @@ func TestSignInIsLimitedByAddress(t *testing.T) {
 	require.Equal(t, "60", response.Header.Get("Retry-After"))
 }
 
-func TestSignInIsLimitedByAccount(t *testing.T) {
-	client := apitest.NewServer(t, allowTwoAttempts, trustLoopbackProxy).NewClient("")
-	signInFrom := func(address string) *apitest.Response {
-		return client.Post("/auth/signin", protocol.SignInRequest{Email: "ann@example.com", Password: "guess"}, "X-Forwarded-For", address)
-	}
-	signInFrom("203.0.113.1").RequireStatus(http.StatusUnauthorized)
-	signInFrom("203.0.113.2").RequireStatus(http.StatusUnauthorized)
+func signInFrom(server *apitest.Server, address, email, password string) *apitest.Response {
+	return server.NewClient("").Post("/auth/signin", protocol.SignInRequest{Email: email, Password: password}, "X-Forwarded-For", address)
+}
 
-	signInFrom("203.0.113.3").RequireStatus(http.StatusTooManyRequests)
+// exhaustSignIns uses the account's two attempts and the network's five, each from its own address.
+func exhaustSignIns(server *apitest.Server, addressFormat, email string) {
+	for index := range 7 {
+		signInFrom(server, fmt.Sprintf(addressFormat, index+1), email, "guess").RequireStatus(http.StatusUnauthorized)
+	}
+}
+
+func TestSignInIsLimitedByAccountAndNetwork(t *testing.T) {
+	for _, addressFormat := range []string{"203.0.113.%d", "2001:db8:0:%d::1"} {
+		server := apitest.NewServer(t, allowTwoAttempts, trustLoopbackProxy)
+		exhaustSignIns(server, addressFormat, "ann@example.com")
+
+		signInFrom(server, fmt.Sprintf(addressFormat, 99), "ann@example.com", "guess").RequireStatus(http.StatusTooManyRequests)
+	}
+}
+
+func TestGuessingDoesNotLockOutOwnerOnAnotherNetwork(t *testing.T) {
+	server := apitest.NewServer(t, allowTwoAttempts, trustLoopbackProxy)
+	owner := server.SignUp("Ann")
+	exhaustSignIns(server, "203.0.113.%d", owner.Email)
+
+	signInFrom(server, "198.51.100.1", owner.Email, apitest.Password).RequireStatus(http.StatusOK)
 }
 
 func TestSignUpIsLimited(t *testing.T) {
