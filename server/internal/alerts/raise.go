@@ -73,9 +73,6 @@ func (s *Service) raise(ctx context.Context, tx *postgres.Tx, machine machineRow
 		return suppressed, err
 	}
 
-	if s.clock.Since(alert.At) > lateThreshold {
-		alert.Body += fmt.Sprintf(" This happened on %s.", formatTime(alert.At, machine.TimeZone))
-	}
 	if hourlyCount > MaxSentPerHour {
 		return muted, s.store(ctx, tx, machine, alert, nil)
 	}
@@ -115,7 +112,7 @@ func (s *Service) store(ctx context.Context, tx *postgres.Tx, machine machineRow
 	alert.ID = ids.New()
 	queuedChannels, err := s.outbox.Enqueue(ctx, tx, machine.OwnerID, machine.ID, channels, notify.Message{
 		Title: alert.Title,
-		Body:  alert.Body,
+		Body:  formatMessageBody(alert, s.clock.Now(), machine.TimeZone),
 		Data:  protocol.PushData{AlertID: alert.ID, MachineID: &machine.ID, RunID: alert.RunID},
 	})
 	if err != nil {

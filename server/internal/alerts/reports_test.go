@@ -116,14 +116,26 @@ func TestAgentCannotRaiseServerSideType(t *testing.T) {
 	assert.Empty(t, f.listTitles())
 }
 
-func TestLateAlertSaysWhenItHappened(t *testing.T) {
-	f := newFixture(t, func(info *protocol.MachineInfo) { info.TimeZone = "Europe/Berlin" })
-
+func (f fixture) reportLateAlert() {
 	f.agent.SendAlert(protocol.AlertReport{
 		ID: ids.New(), Type: protocol.AlertTypeStorageLow, At: apitest.StartTime.Add(-time.Hour), Detail: "12 GB left.",
 	})
+}
 
-	assert.Equal(t, "12 GB left. This happened on Mar 1 at 12:00 CET.", f.getNewestAlert().Body)
+func TestMessageOfLateAlertSaysWhenItHappened(t *testing.T) {
+	f := newFixture(t, func(info *protocol.MachineInfo) { info.TimeZone = "Europe/Berlin" })
+
+	f.reportLateAlert()
+
+	assert.Equal(t, "12 GB left. This happened on Mar 1 at 12:00 CET.", f.deliverMessages().Push[0].Message)
+}
+
+func TestInboxTextOfLateAlertHasNoTime(t *testing.T) {
+	f := newFixture(t)
+
+	f.reportLateAlert()
+
+	assert.Equal(t, "12 GB left.", f.getNewestAlert().Body)
 }
 
 func TestFutureTimeIsReplaced(t *testing.T) {

@@ -4,11 +4,19 @@ import (
 	"fmt"
 	"time"
 
+	"hostdeck/server/protocol"
 	"hostdeck/server/schedule"
 )
 
-// lateThreshold is the age beyond which an alert's text says when it happened.
 const lateThreshold = 5 * time.Minute
+
+// formatMessageBody adds the time to a late alert: unlike the inbox, a channel shows the time of arrival.
+func formatMessageBody(alert protocol.Alert, now time.Time, timeZone string) string {
+	if now.Sub(alert.At) <= lateThreshold {
+		return alert.Body
+	}
+	return fmt.Sprintf("%s This happened on %s.", alert.Body, formatTime(alert.At, timeZone))
+}
 
 // formatTime shows an instant in the machine's time zone, or in UTC if that zone is unknown.
 func formatTime(instant time.Time, timeZone string) string {
