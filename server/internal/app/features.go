@@ -110,6 +110,7 @@ func (a *App) registerFeatureJobs(options FeatureOptions) {
 		})
 	}
 	a.addSweep("flush_metric_history", metrics.FlushInterval, a.MetricHistory.Flush)
+	a.addSweep("delete_old_metric_history", metrics.CleanupInterval, a.MetricHistory.DeleteOldBuckets)
 	a.addSweep("delete_old_alerts", time.Hour, a.Alerts.DeleteOldAlerts)
 	a.addSweep("delete_old_test_reports", time.Hour, a.Benchmarks.DeleteOldReports)
 	a.addSweep("delete_old_installs", time.Hour, a.Installs.DeleteOldInstalls)

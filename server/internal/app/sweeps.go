@@ -25,14 +25,14 @@ type sweep struct {
 }
 
 func (a *App) registerSweeps() {
-	a.addSweep("presence", sockets.PresenceInterval, a.Sockets.RecordPresence)
-	a.addSweep("phone_heartbeats", sockets.HeartbeatInterval, a.Sockets.SendHeartbeats)
-	a.addSweep("expired_commands", commandSweepInterval, a.Commands.ExpireOverdue)
-	a.addSweep("lost_commands", commandSweepInterval, a.Commands.FailLost)
-	a.addSweep("pending_commands", commandSweepInterval, a.Commands.RepublishPending)
-	a.addSweep("expired_pairings", cleanupInterval, a.Machines.DeleteExpiredPairings)
-	a.addSweep("expired_sessions", cleanupInterval, a.Auth.DeleteExpiredSessions)
-	a.addSweep("old_runs", cleanupInterval, a.Runs.DeleteOld)
+	a.addSweep("record_presence", sockets.PresenceInterval, a.Sockets.RecordPresence)
+	a.addSweep("send_phone_heartbeats", sockets.HeartbeatInterval, a.Sockets.SendHeartbeats)
+	a.addSweep("expire_commands", commandSweepInterval, a.Commands.ExpireOverdue)
+	a.addSweep("fail_lost_commands", commandSweepInterval, a.Commands.FailLost)
+	a.addSweep("republish_pending_commands", commandSweepInterval, a.Commands.RepublishPending)
+	a.addSweep("delete_expired_pairings", cleanupInterval, a.Machines.DeleteExpiredPairings)
+	a.addSweep("delete_expired_sessions", cleanupInterval, a.Auth.DeleteExpiredSessions)
+	a.addSweep("delete_old_runs", cleanupInterval, a.Runs.DeleteOld)
 }
 
 func (a *App) addSweep(name string, interval time.Duration, run func(context.Context) error) {

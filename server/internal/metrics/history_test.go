@@ -160,6 +160,24 @@ func TestStorageStopsGrowing(t *testing.T) {
 	assert.Equal(t, fullCount, f.countStoredBuckets())
 }
 
+func TestHistoryOfOfflineMachineIsKeptWithinRetention(t *testing.T) {
+	f := newFixture(t)
+	f.sendCPULoad(10)
+
+	f.server.Advance(metrics.Retention - day)
+
+	assert.Len(t, f.getHistory(protocol.MetricCPU, protocol.MetricRangeMonth).Points, 1)
+}
+
+func TestHistoryOfOfflineMachineIsDeletedAfterRetention(t *testing.T) {
+	f := newFixture(t)
+	f.sendCPULoad(10)
+
+	f.server.Advance(metrics.Retention + time.Minute)
+
+	assert.Zero(t, f.countStoredBuckets())
+}
+
 func TestHistorySurvivesRestart(t *testing.T) {
 	f := newFixture(t)
 	f.sendCPULoad(10)

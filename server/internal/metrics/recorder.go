@@ -18,6 +18,10 @@ import (
 const (
 	// FlushInterval is the most history that a crash can lose.
 	FlushInterval = time.Minute
+	// Retention is the longest chart range.
+	Retention = 30 * 24 * time.Hour
+	// CleanupInterval is long, because DeleteOldBuckets reads the whole table.
+	CleanupInterval = 6 * time.Hour
 	// maxSnapshotInterval is the period of an unwatched agent. A longer pause is a gap.
 	maxSnapshotInterval = 30 * time.Second
 	minSnapshotInterval = time.Second
@@ -91,6 +95,14 @@ func (s *Service) Flush(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+// DeleteOldBuckets enforces Retention for the slots that an offline machine does not overwrite.
+func (s *Service) DeleteOldBuckets(ctx context.Context) error {
+	_, err := s.db.Exec(ctx, `
+		DELETE FROM metric_buckets WHERE ctid = ANY(ARRAY(
+			SELECT ctid FROM metric_buckets WHERE start_at < $1 FOR UPDATE SKIP LOCKED))`, s.clock.Now().Add(-Retention))
+	return err
 }
 
 func (s *Service) takePending(machineIDs ...string) []*bucket {
