@@ -5,7 +5,9 @@ package scripts
 import (
 	"context"
 	"fmt"
+	"maps"
 	"reflect"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -18,7 +20,6 @@ import (
 	"hostdeck/server/internal/problem"
 	"hostdeck/server/internal/runs"
 	"hostdeck/server/protocol"
-	"hostdeck/server/schedule"
 )
 
 // Service stores scripts and publishes their changes.
@@ -55,16 +56,17 @@ func (s *Service) List(ctx context.Context, grant access.Grant) ([]protocol.Scri
 	if err != nil {
 		return nil, err
 	}
-	return s.renderScripts(ctx, grant, rows)
+	return s.renderScripts(ctx, access.IndexByMachine(grant), rows)
 }
 
-// ListByID returns those of scriptIDs that belong to the machine of grant.
-func (s *Service) ListByID(ctx context.Context, grant access.Grant, scriptIDs []string) ([]protocol.Script, error) {
-	rows, err := queryScripts(ctx, s.db, `WHERE machine_id = $1 AND id = ANY($2) ORDER BY lower(name), id`, grant.MachineID, scriptIDs)
+// ListByID returns those of scriptIDs whose machine has an entry in grantByMachineID.
+func (s *Service) ListByID(ctx context.Context, grantByMachineID map[string]access.Grant, scriptIDs []string) ([]protocol.Script, error) {
+	rows, err := queryScripts(ctx, s.db, `WHERE id = ANY($1)`, scriptIDs)
 	if err != nil {
 		return nil, err
 	}
-	return s.renderScripts(ctx, grant, rows)
+	rows = slices.DeleteFunc(rows, func(row scriptRow) bool { return !grantByMachineID[row.MachineID].Allows(access.Any) })
+	return s.renderScripts(ctx, grantByMachineID, rows)
 }
 
 // Get returns a script if the user may see it.
@@ -73,9 +75,12 @@ func (s *Service) Get(ctx context.Context, userID, scriptID string) (protocol.Sc
 	if err != nil {
 		return protocol.Script{}, err
 	}
-	rendered, err := s.renderScripts(ctx, grant, []scriptRow{row})
+	rendered, err := s.renderScripts(ctx, access.IndexByMachine(grant), []scriptRow{row})
 	if err != nil {
 		return protocol.Script{}, err
+	}
+	if len(rendered) == 0 {
+		return protocol.Script{}, problem.ErrNotFound
 	}
 	return rendered[0], nil
 }
@@ -132,28 +137,27 @@ func (s *Service) authorizeScript(ctx context.Context, userID, scriptID string, 
 	return row, grant, err
 }
 
-func (s *Service) renderScripts(ctx context.Context, grant access.Grant, rows []scriptRow) ([]protocol.Script, error) {
-	info, err := s.machines.GetInfo(ctx, grant.MachineID)
+// renderScripts omits the scripts of a machine that has been deleted since rows were read.
+func (s *Service) renderScripts(ctx context.Context, grantByMachineID map[string]access.Grant, rows []scriptRow) ([]protocol.Script, error) {
+	locations, err := s.machines.GetLocations(ctx, slices.Collect(maps.Keys(grantByMachineID)))
 	if err != nil {
 		return nil, err
-	}
-	location, err := schedule.LoadLocation(info.TimeZone)
-	if err != nil {
-		return nil, fmt.Errorf("load time zone of machine %s: %w", grant.MachineID, err)
 	}
 	scriptIDs := make([]string, len(rows))
 	for index, row := range rows {
 		scriptIDs[index] = row.ID
 	}
-	lastRuns, err := s.runs.GetLastRuns(ctx, grant, scriptIDs)
+	lastRuns, err := s.runs.GetLastRuns(ctx, grantByMachineID, scriptIDs)
 	if err != nil {
 		return nil, err
 	}
 
 	now := s.clock.Now()
-	rendered := make([]protocol.Script, len(rows))
-	for index, row := range rows {
-		rendered[index] = row.toScript(findNextRun(row.Settings, now, location), lastRuns[row.ID])
+	rendered := make([]protocol.Script, 0, len(rows))
+	for _, row := range rows {
+		if location := locations[row.MachineID]; location != nil {
+			rendered = append(rendered, row.toScript(findNextRun(row.Settings, now, location), lastRuns[row.ID]))
+		}
 	}
 	return rendered, nil
 }

@@ -115,6 +115,10 @@ func applyReport(row scriptRow, script protocol.AgentScript) scriptRow {
 		row.ExampleID = new(validation.NormalizeName(*script.ExampleID, maxKeyLength))
 	}
 	row.AppliedRevision = max(script.AppliedRevision, 0)
+	// Settings that were adopted at a pairing have revision 0, as do those of an agent that has lost them.
+	if row.Revision == 0 && row.AppliedRevision == 0 && !reflect.DeepEqual(normalizeSettings(script.Settings), row.Settings) {
+		row.Revision = 1
+	}
 	if row.AppliedRevision <= row.Revision {
 		return row
 	}

@@ -88,6 +88,17 @@ func TestNewerRevisionOfAgentIsAdopted(t *testing.T) {
 	require.Equal(t, protocol.TriggerWake, f.getScript().Trigger)
 }
 
+func TestAdoptedSettingsReturnToAgentThatLostThem(t *testing.T) {
+	f := newFixture(t)
+	adopted := apitest.NewScript("report")
+	adopted.Settings.Trigger = protocol.TriggerWake
+	f.reportScripts(adopted)
+
+	update := waitForSettings(f.machine.Connect(apitest.NewScript("report")))
+
+	require.Equal(t, protocol.TriggerWake, update.Settings.Trigger)
+}
+
 func TestInvalidSettingsOfAgentAreReplaced(t *testing.T) {
 	f := newFixture(t)
 	broken := apitest.NewScript("broken")
