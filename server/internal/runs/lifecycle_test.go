@@ -167,6 +167,16 @@ func TestAgentRestartInterruptsRunningRun(t *testing.T) {
 	f.requireEnd(runID, protocol.RunStateFailed, protocol.EndReasonInterrupted)
 }
 
+// After a power failure, the agent's journal can lack a run that has started.
+func TestRunThatAgentHasForgottenCannotStartAgain(t *testing.T) {
+	f := newFixture(t)
+	runID := f.startRun()
+
+	agent := f.machine.Connect(backupScript)
+
+	require.False(t, agent.Claim(runID))
+}
+
 func TestRunWithoutResultIsLostAfterTimeLimit(t *testing.T) {
 	f := newFixture(t)
 	runID := f.startRun()

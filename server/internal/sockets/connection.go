@@ -40,14 +40,18 @@ type connection struct {
 func newConnection(socket *websocket.Conn, maxMessageBytes int64) *connection {
 	c := &connection{socket: socket, lastHeardAt: time.Now()}
 	socket.SetReadLimit(maxMessageBytes)
-	socket.SetPongHandler(func(string) error {
-		c.markHeard()
-		return socket.SetReadDeadline(time.Now().Add(readTimeout))
-	})
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	c.pingTimer = time.AfterFunc(pingInterval, c.sendPing)
 	return c
+}
+
+// extendDeadlineOnPong lets answered pings keep the connection open. Only the reader may call it.
+func (c *connection) extendDeadlineOnPong() {
+	c.socket.SetPongHandler(func(string) error {
+		c.markHeard()
+		return c.socket.SetReadDeadline(time.Now().Add(readTimeout))
+	})
 }
 
 // read returns the next message. Only one goroutine may call it.

@@ -155,11 +155,9 @@ func (h *Hub) accept(w http.ResponseWriter, r *http.Request, maxMessageBytes int
 
 // readMessages passes each message to handle, in order, until the connection or a handler fails.
 func (h *Hub) readMessages(c *connection, firstTimeout time.Duration, handle func(context.Context, []byte) error) {
-	for timeout := firstTimeout; ; timeout = readTimeout {
-		data, err := c.read(timeout)
-		if err != nil {
-			return
-		}
+	data, err := c.read(firstTimeout)
+	c.extendDeadlineOnPong() // Any earlier, pongs would keep an unauthenticated connection open.
+	for ; err == nil; data, err = c.read(readTimeout) {
 		// Decoding and SQL grow a stack to tens of kilobytes; a short-lived goroutine returns it.
 		var handler sync.WaitGroup
 		handler.Go(func() { err = runHandler(handle, data) })
