@@ -86,7 +86,11 @@ func replaceFile(path string, content []byte) error {
 	if _, err := pending.Write(content); err != nil {
 		return err
 	}
-	return pending.CloseAtomicallyReplace()
+	if err := pending.CloseAtomicallyReplace(); err != nil {
+		return err
+	}
+	// A power failure can undo the rename until the directory is on disk too.
+	return syncPath(filepath.Dir(path))
 }
 
 // ExplainWriteError replaces the error of a full disk with ErrDiskFull, and returns others unchanged.
@@ -113,9 +117,16 @@ func SaveUnflushed[T any](path string, version int, value T) error {
 	return ExplainWriteError(os.Rename(temporaryPath, path))
 }
 
-// Flush writes the file at path to disk.
+// Flush writes the file at path, and its directory entry, to disk.
 func Flush(path string) error {
-	file, err := os.OpenFile(path, os.O_WRONLY, FileMode)
+	if err := syncPath(path); err != nil {
+		return err
+	}
+	return syncPath(filepath.Dir(path))
+}
+
+func syncPath(path string) error {
+	file, err := os.Open(path)
 	if err != nil {
 		return err
 	}
