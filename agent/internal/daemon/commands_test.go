@@ -89,6 +89,20 @@ func TestPhotoIsUploadedBeforeItsResult(t *testing.T) {
 	assert.Equal(t, "\xff\xd8\xffimage", <-uploads)
 }
 
+func TestSwitchingPhotosOffDuringNoticeKeepsCameraOff(t *testing.T) {
+	f, path := startConnected(t), installPhotoTools(t)
+	path.Install("osascript", oscommandtest.Hang)
+	path.Install("zenity", oscommandtest.Hang)
+	f.updateSettings(settings.Update{RemotePhotos: new(true)})
+	f.connection.Deliver(photoCommand)
+	agenttest.WaitUntil(t, "the notice is shown", func() bool { return len(path.ListCalls("osascript"))+len(path.ListCalls("zenity")) > 0 })
+
+	f.updateSettings(settings.Update{RemotePhotos: new(false)})
+
+	assert.Equal(t, new(protocol.CommandFailurePhotosDisabled), f.connection.WaitForResult(t, photoCommand.ID).Failure)
+	assert.Empty(t, path.ListCalls("ffmpeg"))
+}
+
 func TestFailedUploadFailsPhoto(t *testing.T) {
 	f := startConnected(t)
 	installPhotoTools(t)

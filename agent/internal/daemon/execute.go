@@ -4,7 +4,6 @@ import (
 	"context"
 	"log/slog"
 
-	"hostdeck/agent/internal/camera"
 	"hostdeck/agent/internal/commands"
 	"hostdeck/server/examples"
 	"hostdeck/server/protocol"
@@ -24,29 +23,6 @@ func (d *Daemon) executeCommand(ctx context.Context, command protocol.Command) p
 	default:
 		return protocol.CommandResult{Failure: new(protocol.CommandFailureAgentTooOld)}
 	}
-}
-
-func (d *Daemon) takePhoto(ctx context.Context, commandID, requesterName string) *protocol.CommandFailure {
-	if !d.settings.Get().RemotePhotos {
-		return new(protocol.CommandFailurePhotosDisabled)
-	}
-	jpeg, failure := camera.TakePhoto(ctx, requesterName)
-	if failure != nil {
-		return failure
-	}
-	// The person at the computer may have reacted to the notice by switching photos or listing off.
-	if current := d.settings.Get(); !current.RemotePhotos || !current.CloudListing {
-		return new(protocol.CommandFailurePhotosDisabled)
-	}
-	api, err := d.link.GetAPI()
-	if err == nil {
-		err = api.UploadPhoto(ctx, commandID, jpeg)
-	}
-	if err != nil {
-		slog.Error("Cannot upload the photo", "error", err)
-		return new(protocol.CommandFailureError)
-	}
-	return nil
 }
 
 func (d *Daemon) installExample(exampleID string) *protocol.CommandFailure {
