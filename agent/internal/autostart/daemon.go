@@ -5,10 +5,10 @@ import (
 	"fmt"
 	"os"
 	"os/exec"
-	"path/filepath"
 	"syscall"
 
 	"hostdeck/agent/internal/datadir"
+	"hostdeck/agent/internal/logfile"
 	"hostdeck/agent/internal/statefile"
 )
 
@@ -36,7 +36,7 @@ func UnloadDaemon(ctx context.Context) (bool, error) {
 
 // GetLogPath returns the file that receives the log of a daemon in the background.
 func (m *Manager) GetLogPath() string {
-	return filepath.Join(m.dataDirectory, "agent.log")
+	return logfile.GetPath(m.dataDirectory)
 }
 
 func (m *Manager) spawnDaemon() error {

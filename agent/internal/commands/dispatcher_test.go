@@ -41,7 +41,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{dataDirectory: t.TempDir(), clock: clockwork.NewFakeClock(), sent: &agenttest.Recorder{}}
-	store, err := scripts.Open(f.dataDirectory, f.clock)
+	store, err := scripts.Open(f.dataDirectory)
 	require.NoError(t, err)
 	f.journal, err = journal.Open(f.dataDirectory, f.sent.Record)
 	require.NoError(t, err)

@@ -91,7 +91,7 @@ var _ control.Service = (*Daemon)(nil)
 // Open loads the state and ends what an earlier process left running. The caller holds the state
 // lock of the data directory until Close.
 func Open(options Options) (*Daemon, error) {
-	opened, err := openStores(options.DataDirectory, options.Clock)
+	opened, err := openStores(options.DataDirectory)
 	if err != nil {
 		return nil, err
 	}
@@ -167,6 +167,7 @@ func (d *Daemon) Serve(ctx context.Context) error {
 	})
 	working.Go(func() { d.engine.Run(ctx) })
 	working.Go(func() { d.addresses.Run(ctx) })
+	working.Go(func() { d.rotateLogPeriodically(ctx) })
 	d.sampler.Run(ctx, sensors.Handlers{OnSample: d.handleSample, OnSnapshot: d.handleSnapshot})
 
 	working.Wait()

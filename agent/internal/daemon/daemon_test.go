@@ -13,6 +13,7 @@ import (
 
 	"hostdeck/agent/internal/agenttest"
 	"hostdeck/agent/internal/control"
+	"hostdeck/agent/internal/logfile"
 	"hostdeck/agent/internal/settings"
 	"hostdeck/server/examples"
 	"hostdeck/server/protocol"
@@ -194,4 +195,15 @@ func TestWatcherGetsPeers(t *testing.T) {
 	})
 
 	assert.Equal(t, expected, peers)
+}
+
+func TestOversizedLogIsRotatedAtStart(t *testing.T) {
+	t.Parallel()
+	f := startUnpaired(t)
+	logPath := logfile.GetPath(f.dataDirectory)
+
+	f.restart(func() { require.NoError(t, os.WriteFile(logPath, make([]byte, logfile.MaxBytes+1), 0o600)) })
+	f.stop()
+
+	assert.FileExists(t, logPath+".1")
 }

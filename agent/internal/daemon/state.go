@@ -3,8 +3,6 @@ package daemon
 import (
 	"context"
 
-	"github.com/jonboulle/clockwork"
-
 	"hostdeck/agent/internal/control"
 	"hostdeck/agent/internal/relay"
 	"hostdeck/agent/internal/scripts"
@@ -19,20 +17,20 @@ type stores struct {
 	scripts     *scripts.Store
 }
 
-func openStores(dataDirectory string, clock clockwork.Clock) (opened stores, err error) {
+func openStores(dataDirectory string) (opened stores, err error) {
 	if opened.settings, err = settings.Open(dataDirectory); err != nil {
 		return opened, err
 	}
 	if opened.credentials, err = relay.OpenCredentials(dataDirectory); err != nil {
 		return opened, err
 	}
-	opened.scripts, err = scripts.Open(dataDirectory, clock)
+	opened.scripts, err = scripts.Open(dataDirectory)
 	return opened, err
 }
 
 // ReadStoredState returns what the files of dataDirectory say while no daemon runs. It needs no lock.
 func ReadStoredState(dataDirectory string) (control.State, error) {
-	opened, err := openStores(dataDirectory, clockwork.NewRealClock())
+	opened, err := openStores(dataDirectory)
 	if err != nil {
 		return control.State{}, err
 	}

@@ -35,7 +35,7 @@ func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{t: t, dataDirectory: t.TempDir(), clock: clockwork.NewFakeClockAt(startTime), sent: &agenttest.Recorder{}}
 	var err error
-	f.scripts, err = scripts.Open(f.dataDirectory, f.clock)
+	f.scripts, err = scripts.Open(f.dataDirectory)
 	require.NoError(t, err)
 	runJournal, err := journal.Open(f.dataDirectory, f.sent.Record)
 	require.NoError(t, err)

@@ -91,7 +91,7 @@ func (s *Store) add(staging string, script Script, requestedName string) (Script
 		return Script{}, err
 	}
 	script.Key, script.Name = uuid.NewString(), name
-	script.Settings, script.SettingsChangedAt = newDefaultSettings(), s.clock.Now().UTC()
+	script.Settings = newDefaultSettings()
 
 	if err := saveMetadata(staging, script); err != nil {
 		return Script{}, err

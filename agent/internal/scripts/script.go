@@ -29,8 +29,6 @@ type Script struct {
 	Settings protocol.ScriptSettings `json:"settings"`
 	// AppliedRevision is the server's revision of Settings, or 0 if the server has sent none.
 	AppliedRevision int `json:"appliedRevision"`
-	// SettingsChangedAt is the wall-clock time at which Settings were stored.
-	SettingsChangedAt time.Time `json:"settingsChangedAt"`
 }
 
 // IsCopy is false for an app and a shortcut, which are run where they are.

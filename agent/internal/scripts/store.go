@@ -11,8 +11,6 @@ import (
 	"strings"
 	"sync"
 
-	"github.com/jonboulle/clockwork"
-
 	"hostdeck/agent/internal/broadcast"
 	"hostdeck/agent/internal/statefile"
 	"hostdeck/server/protocol"
@@ -28,7 +26,6 @@ const (
 // Store keeps the scripts in memory and on disk.
 type Store struct {
 	directory string
-	clock     clockwork.Clock
 	changes   broadcast.Signal
 
 	// writeMutex serializes changes, so that mutex is never held during disk I/O. Its holder may
@@ -42,10 +39,9 @@ type Store struct {
 
 // Open loads the scripts of dataDirectory and writes nothing. A script with damaged metadata is
 // rebuilt from its content and listed by ListProblems.
-func Open(dataDirectory string, clock clockwork.Clock) (*Store, error) {
+func Open(dataDirectory string) (*Store, error) {
 	store := &Store{
 		directory: filepath.Join(dataDirectory, "scripts"),
-		clock:     clock,
 		scripts:   map[string]Script{},
 		problems:  map[string]error{},
 	}
@@ -197,7 +193,6 @@ func (s *Store) ApplySettings(updates []protocol.ScriptSettingsUpdate) error {
 		}
 		script.Settings = update.Settings
 		script.AppliedRevision = update.Revision
-		script.SettingsChangedAt = s.clock.Now().UTC()
 		if err := s.save(script); err != nil {
 			return fmt.Errorf("cannot store the new settings of %q: %w", script.Name, err)
 		}
