@@ -45,10 +45,16 @@ function buildSample(profile: MachineProfile, at: Date): MetricSample {
     net_down: snapshot.netDownKbps,
     net_up: snapshot.netUpKbps,
     power: snapshot.powerW,
-    battery: battery && 50 * slowVariation,
+    battery: battery && getBatteryPct(battery.pct, at),
   };
   return {
     at: at.toISOString(),
     values: Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
   };
+}
+
+/** Swings once a day between `currentPct`, reached now, and full. */
+function getBatteryPct(currentPct: number, at: Date): number {
+  const ageDays = (Date.now() - at.getTime()) / 86_400_000;
+  return currentPct + (100 - currentPct) * Math.abs(Math.sin(ageDays * Math.PI));
 }
