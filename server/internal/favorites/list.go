@@ -3,6 +3,7 @@ package favorites
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 
@@ -26,10 +27,14 @@ func (s *Service) List(ctx context.Context, userID string) ([]protocol.Favorite,
 	if err != nil {
 		return nil, fmt.Errorf("list favorites: %w", err)
 	}
-	grantByMachineID, err := s.getGrants(ctx, userID)
+	grants, err := access.ListGrantsByUser(ctx, s.db, userID)
 	if err != nil {
 		return nil, err
 	}
+	grantByMachineID := access.IndexByMachine(grants...)
+	rows = slices.DeleteFunc(rows, func(row favoriteRow) bool {
+		return !grantByMachineID[row.MachineID].Allows(GetRequiredPermission(row.Kind))
+	})
 	scriptByID, err := s.getScripts(ctx, rows, grantByMachineID)
 	if err != nil {
 		return nil, err
@@ -41,40 +46,24 @@ func (s *Service) List(ctx context.Context, userID string) ([]protocol.Favorite,
 		if row.ScriptID != nil {
 			favorite.Script = scriptByID[*row.ScriptID]
 		}
-		isScriptMissing := row.ScriptID != nil && favorite.Script == nil
-		if !isScriptMissing && grantByMachineID[row.MachineID].Allows(GetRequiredPermission(row.Kind)) {
+		if isScriptMissing := row.ScriptID != nil && favorite.Script == nil; !isScriptMissing {
 			items = append(items, favorite)
 		}
 	}
 	return items, nil
 }
 
-func (s *Service) getGrants(ctx context.Context, userID string) (map[string]access.Grant, error) {
-	grants, err := access.ListGrantsByUser(ctx, s.db, userID)
-	grantByMachineID := make(map[string]access.Grant, len(grants))
-	for _, grant := range grants {
-		grantByMachineID[grant.MachineID] = grant
-	}
-	return grantByMachineID, err
-}
-
-// getScripts reads the scripts of rows with one query for each machine.
 func (s *Service) getScripts(ctx context.Context, rows []favoriteRow, grantByMachineID map[string]access.Grant) (map[string]*protocol.Script, error) {
-	scriptIDsByMachineID := map[string][]string{}
+	var scriptIDs []string
 	for _, row := range rows {
-		if row.ScriptID != nil && grantByMachineID[row.MachineID].Allows(GetRequiredPermission(row.Kind)) {
-			scriptIDsByMachineID[row.MachineID] = append(scriptIDsByMachineID[row.MachineID], *row.ScriptID)
+		if row.ScriptID != nil {
+			scriptIDs = append(scriptIDs, *row.ScriptID)
 		}
 	}
-	scriptByID := map[string]*protocol.Script{}
-	for machineID, scriptIDs := range scriptIDsByMachineID {
-		found, err := s.scripts.ListByID(ctx, grantByMachineID[machineID], scriptIDs)
-		if err != nil {
-			return nil, err
-		}
-		for _, script := range found {
-			scriptByID[script.ID] = &script
-		}
+	found, err := s.scripts.ListByID(ctx, grantByMachineID, scriptIDs)
+	scriptByID := make(map[string]*protocol.Script, len(found))
+	for _, script := range found {
+		scriptByID[script.ID] = &script
 	}
-	return scriptByID, nil
+	return scriptByID, err
 }

@@ -5,6 +5,9 @@ import (
 	"context"
 	"fmt"
 	"reflect"
+	"time"
+
+	"github.com/jackc/pgx/v5"
 
 	"hostdeck/server/internal/events"
 	"hostdeck/server/internal/postgres"
@@ -25,6 +28,24 @@ func (s *Service) GetInfo(ctx context.Context, machineID string) (info protocol.
 		return info, fmt.Errorf("get machine info: %w", err)
 	}
 	return info, nil
+}
+
+// GetLocations returns the time zone of each machine that exists, by machine id.
+func (s *Service) GetLocations(ctx context.Context, machineIDs []string) (map[string]*time.Location, error) {
+	rows, err := s.db.Query(ctx, `SELECT id, info->>'timeZone' FROM machines WHERE id = ANY($1)`, machineIDs)
+	if err != nil {
+		return nil, fmt.Errorf("query time zones: %w", err)
+	}
+	locations := map[string]*time.Location{}
+	var machineID, zoneName string
+	_, err = pgx.ForEachRow(rows, []any{&machineID, &zoneName}, func() (err error) {
+		locations[machineID], err = schedule.LoadLocation(zoneName)
+		return err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("load time zones: %w", err)
+	}
+	return locations, nil
 }
 
 // UpdateInfo stores an agent's report. It writes nothing if nothing changed, as on most reconnects.

@@ -4,6 +4,8 @@ package machines
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -148,18 +150,13 @@ func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineID str
 }
 
 func (s *Service) listByGrants(ctx context.Context, grants []access.Grant) ([]protocol.Machine, error) {
-	grantsByMachine := make(map[string]access.Grant, len(grants))
-	machineIDs := make([]string, len(grants))
-	for index, grant := range grants {
-		grantsByMachine[grant.MachineID] = grant
-		machineIDs[index] = grant.MachineID
-	}
+	grantsByMachine := access.IndexByMachine(grants...)
 	rows, err := postgres.QueryRows(ctx, s.db, pgx.RowToStructByPos[machineRow], `
 		SELECT machines.id, owner_id, (SELECT display_name FROM users WHERE users.id = owner_id),
 			name, info, last_seen_at, summary
 		FROM machines JOIN machine_statuses ON machine_id = machines.id
 		WHERE machines.id = ANY($1) AND machine_id = ANY($1)
-		ORDER BY lower(name), machines.id`, machineIDs)
+		ORDER BY lower(name), machines.id`, slices.Collect(maps.Keys(grantsByMachine)))
 	if err != nil {
 		return nil, fmt.Errorf("list machines: %w", err)
 	}

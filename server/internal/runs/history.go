@@ -74,8 +74,8 @@ func (s *Service) buildFilter(ctx context.Context, params protocol.ListRunsParam
 }
 
 // GetLastRuns returns, by script id and without output, each script's active run if it has one,
-// and otherwise its newest. The scripts must belong to the machine of grant.
-func (s *Service) GetLastRuns(ctx context.Context, grant access.Grant, scriptIDs []string) (map[string]*protocol.Run, error) {
+// and otherwise its newest. grantByMachineID must have the machine of every script.
+func (s *Service) GetLastRuns(ctx context.Context, grantByMachineID map[string]access.Grant, scriptIDs []string) (map[string]*protocol.Run, error) {
 	found, err := commands.Query(ctx, s.db, `
 		SELECT`+commands.Columns+`FROM commands
 		WHERE id = ANY(ARRAY(
@@ -89,7 +89,7 @@ func (s *Service) GetLastRuns(ctx context.Context, grant access.Grant, scriptIDs
 	}
 	lastRuns := make(map[string]*protocol.Run, len(found))
 	for _, command := range found {
-		run, err := renderRun(command, grant)
+		run, err := renderRun(command, grantByMachineID[command.MachineID])
 		if err != nil {
 			return nil, err
 		}
