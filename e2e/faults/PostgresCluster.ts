@@ -31,7 +31,7 @@ function findUnprivilegedUser(): { uid: number; gid: number } | undefined {
 /** A PostgreSQL cluster in a temporary directory. It listens only on a Unix socket in there. */
 export class PostgresCluster {
   readonly directory = mkdtempSync(path.join(tmpdir(), 'hostdeck-pg-'));
-  readonly databaseUrl = `postgres:///hostdeck?user=postgres&port=5432&host=${this.directory}`;
+  readonly databaseUrl = `postgres:///hostdeck?user=postgres&port=5432&host=${encodeURIComponent(this.directory)}`;
   process?: ManagedProcess;
   private readonly user = findUnprivilegedUser();
   private readonly spawnOptions = { ...this.user, cwd: this.directory };
