@@ -25,11 +25,20 @@ export function createPushService(): PushService {
     }),
   });
 
-  const getPermission = async () => toPushPermission(await Notifications.getPermissionsAsync());
+  // Android allows a second prompt after a denial, and closing the first one resumes the app.
+  let hasPrompted = false;
+
+  async function requestPermissionOnce(): Promise<boolean> {
+    // Android 13 reports `denied` before the first prompt, so only `canAskAgain` is conclusive.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain || hasPrompted) return granted;
+    hasPrompted = true;
+    return (await Notifications.requestPermissionsAsync()).granted;
+  }
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    permission: getPermission,
+    permission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
     unregister: Notifications.unregisterForNotificationsAsync,
 
     async register() {
@@ -38,11 +47,7 @@ export function createPushService(): PushService {
         name: 'Alerts',
         importance: Notifications.AndroidImportance.HIGH,
       });
-      let permission = await getPermission();
-      if (permission === 'undetermined') {
-        permission = toPushPermission(await Notifications.requestPermissionsAsync());
-      }
-      if (permission !== 'granted') return null;
+      if (!(await requestPermissionOnce())) return null;
       return String((await Notifications.getDevicePushTokenAsync()).data);
     },
 

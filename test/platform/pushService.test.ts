@@ -25,7 +25,10 @@ test('names the gateway of the platform', () => {
 });
 
 test('creates the alerts channel before it asks for permission', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'undetermined',
+    canAskAgain: true,
+  });
   Notifications.requestPermissionsAsync.mockImplementation(async () => ({
     granted: Notifications.setNotificationChannelAsync.mock.calls[0]?.[0] === 'alerts',
   }));
@@ -33,8 +36,26 @@ test('creates the alerts channel before it asks for permission', async () => {
   expect(await createPushService().register()).toBe('device-token');
 });
 
-test('does not ask again after a denial', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+test('asks on Android 13, which reports a denial before the first prompt', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await createPushService().register()).toBe('device-token');
+});
+
+test('asks at most once for each launch', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+  const push = createPushService();
+
+  await push.register();
+  await push.register();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('does not ask after a final denial', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
 
   expect(await createPushService().register()).toBeNull();
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
