@@ -20,10 +20,14 @@ function getServerAddress(): string {
   return override ?? `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8080}`;
 }
 
+/** Expo Go allows http:// and cannot receive push notifications. */
+function createExpoGoPlatform() {
+  return { ...createPlatform(createFakePushService()), allowsCleartext: true };
+}
+
 registerRootComponent(
   createApp({
-    // Expo Go cannot receive push notifications, so a phone gets the fake service too.
-    platform: isBrowser ? createBrowserPlatform() : createPlatform(createFakePushService()),
+    platform: isBrowser ? createBrowserPlatform() : createExpoGoPlatform(),
     transport: networkTransport,
     secureStorage: isBrowser ? AsyncStorage : secureStorage,
     plainStorage: AsyncStorage,

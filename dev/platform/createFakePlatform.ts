@@ -68,6 +68,7 @@ export function createFakePlatform() {
   const splashScreen = { isVisible: true, hide: () => void (splashScreen.isVisible = false) };
 
   return {
+    allowsCleartext: true,
     clipboard,
     linking,
     haptics,

@@ -19,6 +19,7 @@ export function createPlatform(push: PushService): Platform {
   void SplashScreen.preventAutoHideAsync();
 
   return {
+    allowsCleartext: false,
     push,
     appState,
     network: createNetwork(),

@@ -15,7 +15,7 @@ export interface PushMessage {
 export interface PushService {
   /** The gateway that issues this service's tokens. */
   readonly platform: PushPlatform;
-  /** Asks for permission if it is undetermined. Resolves to null without permission. */
+  /** Asks for permission, at most once for each launch. Resolves to null without permission. */
   register(): Promise<string | null>;
   /** Invalidates the token, so that the phone receives no further message. */
   unregister(): Promise<void>;
@@ -44,6 +44,8 @@ export interface TimePickerProps {
 
 /** Everything that the app needs from the phone, apart from storage and HTTP. */
 export interface Platform {
+  /** Whether the system lets this build connect over http://. A release build may not. */
+  allowsCleartext: boolean;
   push: PushService;
   clipboard: { copyText(text: string): Promise<void> };
   linking: {

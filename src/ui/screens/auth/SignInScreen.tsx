@@ -8,7 +8,11 @@ import { z } from 'zod';
 
 import { signIn } from '../../../app/auth/authActions';
 import { emailField } from '../../../app/auth/fields';
-import { formatServerAddress, serverAddressField } from '../../../app/auth/serverAddress';
+import {
+  formatServerAddress,
+  httpsServerAddressField,
+  serverAddressField,
+} from '../../../app/auth/serverAddress';
 import { useRuntime } from '../../../app/hooks/useRuntime';
 import { Banner } from '../../components/Banner';
 import { RaisedButton } from '../../components/RaisedButton';
@@ -25,8 +29,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { EMAIL_INPUT_PROPS, NEXT_INPUT_PROPS } from './inputProps';
 
-const schema = z.object({
-  serverAddress: serverAddressField,
+const loginSchema = z.object({
   email: emailField,
   password: z.string().min(1, 'Enter your password'),
 });
@@ -34,12 +37,15 @@ const schema = z.object({
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) {
   const { serverAddress: initialAddress, hasSessionExpired } = route.params;
   const runtime = useRuntime();
+  const addressField = runtime.platform.allowsCleartext
+    ? serverAddressField
+    : httpsServerAddressField;
   const insets = useSafeAreaInsets();
   const [isEditingServer, setIsEditingServer] = useState(
-    !serverAddressField.safeParse(initialAddress).success,
+    !addressField.safeParse(initialAddress).success,
   );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(loginSchema.extend({ serverAddress: addressField })),
     defaultValues: { serverAddress: initialAddress, email: '', password: '' },
   });
   const { submit, isSubmitting, errorMessage } = useSubmit(form, ({ serverAddress, ...body }) =>
@@ -49,7 +55,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
   async function openAccountScreen(name: 'CreateAccount' | 'ResetPassword') {
     if (!(await form.trigger('serverAddress', { shouldFocus: true }))) return;
     const { serverAddress, email } = form.getValues();
-    navigation.navigate(name, { serverAddress: serverAddressField.parse(serverAddress), email });
+    navigation.navigate(name, { serverAddress: addressField.parse(serverAddress), email });
   }
 
   return (

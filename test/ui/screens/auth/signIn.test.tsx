@@ -107,3 +107,16 @@ test('offers the last server again after the session has ended', async () => {
 
   expect(screen.getByRole('button', { name: 'Server, home.example.com' })).toBeVisible();
 });
+
+test('refuses a local http:// address in a build that allows no cleartext', async () => {
+  await renderApp({
+    signedIn: false,
+    prepare: ({ platform }) => (platform.allowsCleartext = false),
+  });
+  await pressControl(/^Server, /);
+  await fillField('Server address', 'http://192.168.1.5:8080');
+
+  await submitSignIn();
+
+  expect(screen.getByText(/^Use an https:\/\/ address/)).toBeOnTheScreen();
+});
