@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format, parse } from 'date-fns';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { TimePickerProps } from './types';
 
@@ -23,6 +23,7 @@ function InlineTimePicker({ value, onChange }: TimePickerProps) {
       themeVariant="dark"
       value={parse(value, TIME_FORMAT, REFERENCE_DATE)}
       onValueChange={(_event, date) => onChange(format(date, TIME_FORMAT))}
+      style={styles.wheel}
     />
   );
 }
@@ -35,6 +36,7 @@ function DialogTimePicker({ value, onChange, onClose }: TimePickerProps) {
       is24Hour: uses24HourClock(),
       value: parse(value, TIME_FORMAT, REFERENCE_DATE),
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_event, date) => {
         onChange(format(date, TIME_FORMAT));
         onClose();
@@ -51,3 +53,8 @@ function DialogTimePicker({ value, onChange, onClose }: TimePickerProps) {
 }
 
 export const TimePicker = Platform.OS === 'ios' ? InlineTimePicker : DialogTimePicker;
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, so it does not stretch.
+  wheel: { alignSelf: 'center' },
+});

@@ -1,11 +1,11 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Platform } from '../../platform/types';
 import { ConfirmDialog } from './ConfirmDialog';
 import { FeedbackContext, type Confirmation, type Feedback } from './feedback';
 import { SheetRegistryContext } from './sheetContext';
-import { Toast, type ToastContent } from './Toast';
+import { ToastLayer, type ToastContent } from './Toast';
 
 interface OpenDialog {
   confirmation: Confirmation;
@@ -32,13 +32,16 @@ export function OverlayProvider({ haptics, children }: Props) {
         haptics[TOAST_HAPTICS[tone]]();
         setToast({ message, tone });
       },
-      confirm: (confirmation) =>
-        new Promise((resolve) =>
+      confirm: (confirmation) => {
+        // The keyboard would cover the dialog's buttons.
+        Keyboard.dismiss();
+        return new Promise((resolve) =>
           setDialog((replacedDialog) => {
             replacedDialog?.resolve(false);
             return { confirmation, resolve };
           }),
-        ),
+        );
+      },
     }),
     [haptics],
   );
@@ -59,7 +62,7 @@ export function OverlayProvider({ haptics, children }: Props) {
           </PortalProvider>
         </View>
       </SheetRegistryContext>
-      {toast && <Toast toast={toast} onHide={hideToast} />}
+      <ToastLayer toast={toast} onHide={hideToast} />
       {dialog && (
         <ConfirmDialog
           confirmation={dialog.confirmation}

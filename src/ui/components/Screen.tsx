@@ -22,7 +22,12 @@ export function Screen({ header, banner, footer, onRefresh, scroll = true, child
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so the footer's padding for it may go underneath.
+      keyboardVerticalOffset={footer ? space.sm - bottomPadding : 0}
+      style={styles.screen}
+    >
       {header}
       {banner}
       {scroll ? (

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { animationDurationMs, colors, radius, screenMargin, space } from '../theme';
@@ -53,6 +53,8 @@ function VisibleSheet({ onClose, hasUnsavedChanges, children, ...frame }: Props)
   }
 
   useEffect(() => registerSheet?.(), [registerSheet]);
+  // The sheet avoids the keyboard only for its own inputs, which mount after this effect.
+  useEffect(() => Keyboard.dismiss(), []);
   useAndroidBackButton(requestClose);
 
   return (

@@ -4,19 +4,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { use, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import {
-  colors,
-  maxFontScale,
-  monospaceFontFamily,
-  radius,
-  space,
-  touchTarget,
-  typography,
-} from '../theme';
+import { colors, monospaceFontFamily, radius, space, touchTarget, typography } from '../theme';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { SheetContext } from './sheetContext';
 import { Text } from './Text';
+import { THEMED_INPUT_PROPS } from './textInputProps';
 
 interface Props<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
@@ -60,10 +53,7 @@ export function TextField<Values extends FieldValues, Output>({
         <Input
           accessibilityLabel={label}
           accessibilityHint={hint}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={maxFontScale}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          {...THEMED_INPUT_PROPS}
           secureTextEntry={password && !isRevealed}
           {...(password && PASSWORD_INPUT_PROPS)}
           {...inputProps}

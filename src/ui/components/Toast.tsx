@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { animationDurationMs, colors, radius, screenMargin, space } from '../theme';
@@ -24,7 +24,16 @@ const TONES = {
 /** Keeps the toast above a pinned footer button. */
 const BOTTOM_OFFSET = 84;
 
-export function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => void }) {
+/** Stays mounted, because KeyboardAvoidingView misses a keyboard that opened before it mounted. */
+export function ToastLayer({ toast, onHide }: { toast: ToastContent | null; onHide: () => void }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      {toast && <Toast toast={toast} onHide={onHide} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => void }) {
   const insets = useSafeAreaInsets();
   const { icon, color } = TONES[toast.tone];
 
@@ -35,23 +44,25 @@ export function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => vo
   }, [toast, onHide]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View entering={FadeInDown.duration(animationDurationMs)} style={styles.toast}>
-        <Icon icon={icon} color={color} />
-        <Text role="alert" weight="medium" style={styles.message}>
-          {toast.message}
-        </Text>
-      </Animated.View>
-    </View>
+    <Animated.View
+      entering={FadeInDown.duration(animationDurationMs)}
+      style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text role="alert" weight="medium" style={styles.message}>
+        {toast.message}
+      </Text>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  layer: {
     position: 'absolute',
-    left: screenMargin,
-    right: screenMargin,
+    inset: 0,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: screenMargin,
     pointerEvents: 'none',
   },
   toast: {

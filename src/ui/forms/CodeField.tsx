@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { CODE_LENGTH, extractCode } from '../../app/auth/fields';
 import { FieldError } from '../components/FieldError';
@@ -15,6 +15,9 @@ interface Props<Values extends FieldValues> {
 }
 
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
+
+/** Latin keys without composition, which on Android repeats characters that the app upper-cases. */
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password';
 
 /** One cell for each character, under a transparent input that handles typing and pasting. */
 export function CodeField<Values extends FieldValues>({
@@ -69,6 +72,7 @@ export function CodeField<Values extends FieldValues>({
           spellCheck={false}
           caretHidden
           keyboardAppearance="dark"
+          keyboardType={KEYBOARD_TYPE}
           returnKeyType="go"
           selectionColor={colors.transparent}
           style={[StyleSheet.absoluteFill, styles.input]}
@@ -95,6 +99,11 @@ const styles = StyleSheet.create({
   secondGroup: { marginLeft: space.sm },
   active: { borderColor: colors.accent, borderWidth: 2 },
   invalid: { borderColor: colors.danger },
-  // iOS delivers no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: colors.transparent },
+  input: {
+    // iOS delivers no touches to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    color: colors.transparent,
+    // Every tap lands to the right of the text, which keeps the hidden caret at its end.
+    fontSize: 1,
+  },
 });

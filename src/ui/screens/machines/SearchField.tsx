@@ -8,15 +8,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import {
-  colors,
-  maxFontScale,
-  radius,
-  screenMargin,
-  space,
-  touchTarget,
-  typography,
-} from '../../theme';
+import { THEMED_INPUT_PROPS } from '../../components/textInputProps';
+import { colors, radius, screenMargin, space, touchTarget, typography } from '../../theme';
 
 export function SearchField({ value, onChange }: { value: string; onChange(text: string): void }) {
   return (
@@ -26,13 +19,10 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
         role="searchbox"
         accessibilityLabel="Search machines"
         placeholder="Name or address"
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...THEMED_INPUT_PROPS}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={maxFontScale}
         value={value}
         onChangeText={onChange}
         style={styles.input}
