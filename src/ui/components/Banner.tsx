@@ -6,6 +6,7 @@ import { getTint, radius, screenMargin, space } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   notice: { color: 'accent', icon: Info },
@@ -24,17 +25,11 @@ interface Props {
 
 export function Banner({ message, tone = 'notice', icon, action, rounded }: Props) {
   const { color, icon: toneIcon } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.banner, rounded && styles.rounded, { backgroundColor: getTint(color) }]}>
       <Icon icon={icon ?? toneIcon} color={color} size={16} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        weight="semibold"
-        color={color}
-        style={styles.message}
-      >
+      <Text role="alert" variant="caption" weight="semibold" color={color} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton label={action.label} color="text" onPress={action.onPress} />}

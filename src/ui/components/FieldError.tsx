@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={styles.row}>
       <Icon icon={CircleAlert} color="danger" size={16} />
-      <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>
+      <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>
     </View>

@@ -4,7 +4,10 @@ import type { ColorName } from '../theme';
 import { Icon } from './Icon';
 
 const rotation = {
-  animationName: { to: { transform: [{ rotate: '360deg' }] } },
+  animationName: {
+    from: { transform: [{ rotate: '0deg' }] },
+    to: { transform: [{ rotate: '360deg' }] },
+  },
   animationDuration: 900,
   animationIterationCount: 'infinite',
   animationTimingFunction: 'linear',

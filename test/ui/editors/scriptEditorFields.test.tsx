@@ -54,7 +54,7 @@ describe('triggers', () => {
   test('a threshold is saved without the time and weekdays', async () => {
     const { script } = await openScriptEditor();
     await chooseTrigger('When CPU is high');
-    await actAndFlush(() => fireEvent(screen.getByLabelText('Threshold'), 'valueChange', 75));
+    await actAndFlush(() => fireEvent(screen.getByTestId('Threshold slider'), 'valueChange', 75));
 
     await pressControl('Save');
 

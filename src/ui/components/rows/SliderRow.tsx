@@ -14,10 +14,12 @@ interface Props extends RowProps {
   formatValue: (value: number) => string;
   /** Called for each step of a drag. */
   onChange?: (value: number) => void;
-  /** Called when the drag ends. */
+  /** Called when the drag ends, and for each step that a screen reader makes. */
   onCommit?: (value: number) => void;
   error?: string;
 }
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function SliderRow({
   value,
@@ -33,8 +35,26 @@ export function SliderRow({
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const valueText = formatValue(draggedValue ?? value);
 
+  function adjustValue(actionName: string) {
+    const unboundedValue = actionName === 'increment' ? value + step : value - step;
+    const nextValue = Math.min(max, Math.max(min, unboundedValue));
+    if (row.disabled || nextValue === value) return;
+    onChange?.(nextValue);
+    onCommit?.(nextValue);
+  }
+
   return (
-    <View style={styles.container}>
+    // Screen readers adjust the row, because the native slider reports no end for their steps.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={row.label}
+      aria-valuetext={valueText}
+      aria-disabled={row.disabled}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName)}
+      style={styles.container}
+    >
       <RowContent {...row}>
         <Text variant="subheading" color="accent" tabular>
           {valueText}
@@ -42,8 +62,8 @@ export function SliderRow({
       </RowContent>
 
       <Slider
-        accessibilityLabel={row.label}
-        accessibilityValue={{ text: valueText }}
+        testID={`${row.label} slider`}
+        importantForAccessibility="no"
         disabled={row.disabled}
         value={value}
         minimumValue={min}

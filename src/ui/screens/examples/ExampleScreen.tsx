@@ -69,9 +69,9 @@ export function ExampleScreen({ route }: StackScreenProps<'Example'>) {
         {installText && (
           <>
             <Divider />
-            <View style={styles.status}>
+            <View accessible aria-live="polite" style={styles.status}>
               <Pill {...installText.pill} />
-              <Text aria-live="polite" variant="caption" color="textMuted">
+              <Text variant="caption" color="textMuted">
                 {installText.explanation}
               </Text>
             </View>

@@ -90,7 +90,9 @@ test('a failed save restores the switch and says so', async () => {
 test('the CPU threshold is saved when the slider is released', async () => {
   const relay = await openSettings();
 
-  await actAndFlush(() => fireEvent(screen.getByLabelText('CPU threshold'), 'slidingComplete', 75));
+  await actAndFlush(() =>
+    fireEvent(screen.getByTestId('CPU threshold slider'), 'slidingComplete', 75),
+  );
 
   expect(relay.alertSettings.rules.get('cpu_high').threshold).toBe(75);
 });

@@ -95,7 +95,7 @@ describe('stress test', () => {
 
   test('runs for the chosen duration', async () => {
     const { relay } = await pressTestKey('Stress test');
-    fireEvent(screen.getByLabelText('Duration'), 'valueChange', 300);
+    fireEvent(screen.getByTestId('Duration slider'), 'valueChange', 300);
 
     await pressControl('Start stress test');
 
