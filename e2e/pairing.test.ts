@@ -43,3 +43,13 @@ test('a code that is 11 minutes old is refused', async ({ page, server, owner })
 
   await expect(page.getByText('Code not found or expired')).toBeVisible();
 });
+
+test('the invite code field takes focus when Join opens', async ({ page, owner }) => {
+  await signIn(page, owner);
+
+  await getButton(page, 'Add a machine').click();
+  await getButton(page, 'Join a shared machine').click();
+  await expect(page.getByRole('heading', { name: 'Add a machine' })).toBeHidden();
+
+  await expect(page.getByLabel('Invite code')).toBeFocused();
+});

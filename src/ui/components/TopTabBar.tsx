@@ -1,6 +1,14 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { colors, maxControlFontScale, radius, space, touchTarget } from '../theme';
+import { TabIndicator } from './TabIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,15 +21,12 @@ const MAX_BADGE_COUNT = 99;
 const MIN_TAB_WIDTH_FOR_BODY_TEXT = 92;
 
 export function TopTabBar({ state, descriptors, navigation, position, badges }: Props) {
-  const tabWidth = useWindowDimensions().width / state.routes.length;
-  const translateX = position.interpolate({ inputRange: [0, 1], outputRange: [0, tabWidth] });
+  const meanTabWidth = useWindowDimensions().width / state.routes.length;
+  const [layoutsByKey, setLayoutsByKey] = useState<Record<string, LayoutRectangle>>({});
+  const tabLayouts = state.routes.flatMap(({ key }) => layoutsByKey[key] ?? []);
 
   return (
-    <View
-      role="tablist"
-
-      style={styles.bar}
-    >
+    <View role="tablist" style={styles.bar}>
       {state.routes.map((route, index) => {
         const label = descriptors[route.key]?.options.title ?? route.name;
         const badgeCount = badges?.[route.name] ?? 0;
@@ -32,11 +37,17 @@ export function TopTabBar({ state, descriptors, navigation, position, badges }: 
             role="tab"
             accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayoutsByKey((layouts) => ({ ...layouts, [route.key]: layout }))
+            }
+            onPress={() => {
+              Keyboard.dismiss();
+              navigation.navigate(route.name, route.params);
+            }}
             style={styles.tab}
           >
             <Text
-              variant={tabWidth < MIN_TAB_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body'}
+              variant={meanTabWidth < MIN_TAB_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body'}
               weight="semibold"
               color={isSelected ? 'accent' : 'textMuted'}
               numberOfLines={1}
@@ -56,7 +67,9 @@ export function TopTabBar({ state, descriptors, navigation, position, badges }: 
           </Touchable>
         );
       })}
-      <Animated.View style={[styles.indicator, { width: tabWidth, transform: [{ translateX }] }]} />
+      {tabLayouts.length === state.routes.length && (
+        <TabIndicator position={position} tabLayouts={tabLayouts} />
+      )}
     </View>
   );
 }
@@ -64,7 +77,9 @@ export function TopTabBar({ state, descriptors, navigation, position, badges }: 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.surface },
   tab: {
-    flex: 1,
+    // Sized by its label, so that the longest label can grow with the font scale.
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -79,13 +94,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
     borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
-  indicator: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    height: 3,
     backgroundColor: colors.accent,
   },
 });

@@ -21,6 +21,8 @@ export function HomeTabs() {
     <>
       <ScreenHeader large title="Hostdeck" actions={<AddMachineButton />} />
       <Tab.Navigator
+        // The default can also blur the input of a screen that is pushed over the tabs.
+        keyboardDismissMode="on-drag"
         screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
         tabBar={(props) => (
           <>

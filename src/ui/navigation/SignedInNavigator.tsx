@@ -17,6 +17,12 @@ import { readingScreens } from './readingScreens';
 import { scriptScreens } from './scriptScreens';
 import { Stack } from './Stack';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take drags from tabs, charts and sliders.
+  fullScreenGestureEnabled: false,
+};
+
 export function SignedInNavigator() {
   const { haptics } = usePlatform();
   const session = useSession();
@@ -30,7 +36,7 @@ export function SignedInNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <OverlayProvider haptics={haptics}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Pair" component={PairScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />

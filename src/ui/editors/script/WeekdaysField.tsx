@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sortWeekdays } from '../../../app/scripts/scriptDraft';
 import { Chip } from '../../components/Chip';
@@ -7,15 +7,20 @@ import { useFeedback } from '../../components/feedback';
 import { FieldError } from '../../components/FieldError';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useControlScale } from '../../components/useControlScale';
 import { matchWeekdayPresets, WEEKDAYS } from '../../screens/scripts/describeSchedule';
 import { colors, maxControlFontScale, radius, space, touchTarget } from '../../theme';
 import type { FieldProps } from './types';
 
 const KEY_GAP = 5;
+/** Below this window width at a font scale of 1, a key has room for two letters. */
+const MIN_WIDTH_FOR_THREE_LETTERS = 270;
 
 export function WeekdaysField({ control }: FieldProps) {
   const { playTap } = useFeedback();
   const { field, fieldState } = useController({ control, name: 'weekdays' });
+  const unscaledWidth = useWindowDimensions().width / useControlScale();
+  const letterCount = unscaledWidth < MIN_WIDTH_FOR_THREE_LETTERS ? 2 : 3;
 
   function setWeekdays(weekdays: readonly number[]) {
     playTap();
@@ -49,7 +54,7 @@ export function WeekdaysField({ control }: FieldProps) {
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={maxControlFontScale}
               >
-                {label}
+                {label.slice(0, letterCount)}
               </Text>
             </Touchable>
           );

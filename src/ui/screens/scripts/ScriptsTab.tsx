@@ -1,5 +1,6 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { SegmentedTabBar } from '../../components/SegmentedTabBar';
 import type { MachineTabProps } from '../../navigation/routes';
@@ -10,6 +11,10 @@ import { useCanListScripts } from './useCanListScripts';
 
 const FilterTab = createMaterialTopTabNavigator();
 
+// A swipe belongs to the machine's tabs around this navigator. On Android the inner pager takes
+// the drag even when disabled, so there a swipe passes through the filters first.
+const IS_FILTER_SWIPEABLE = Platform.OS === 'android';
+
 export function ScriptsTab({ route }: MachineTabProps<'Scripts'>) {
   const { machineId } = route.params;
   const [openScriptId, setOpenScriptId] = useState<string | null>(null);
@@ -19,8 +24,7 @@ export function ScriptsTab({ route }: MachineTabProps<'Scripts'>) {
     <>
       <FilterTab.Navigator
         backBehavior="none"
-        // A swipe belongs to the machine's tabs around this navigator.
-        screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
+        screenOptions={{ lazy: true, swipeEnabled: IS_FILTER_SWIPEABLE, animationEnabled: false }}
         tabBar={(props) => <SegmentedTabBar {...props} accessibilityLabel="Filter scripts" />}
       >
         {SCRIPT_FILTER_NAMES.map((name) => (
