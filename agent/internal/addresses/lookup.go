@@ -20,8 +20,6 @@ const (
 	maximumAnswerBytes = 1024
 )
 
-var carrierGradeNAT = netip.MustParsePrefix("100.64.0.0/10")
-
 // familyLookup is the result for one address family. The zero value is a failed look-up.
 type familyLookup struct {
 	public netip.Addr
@@ -137,7 +135,7 @@ func (c familyClient) askEchoService(ctx context.Context, echoURL string) netip.
 	}
 	address, err := netip.ParseAddr(strings.TrimSpace(string(body)))
 	address = address.Unmap().WithZone("")
-	if err != nil || !c.isFamily(address) || !address.IsGlobalUnicast() || address.IsPrivate() || carrierGradeNAT.Contains(address) {
+	if err != nil || !c.isFamily(address) || !protocol.IsPublicAddress(address) {
 		return netip.Addr{}
 	}
 	return address

@@ -6,9 +6,6 @@ import (
 	"hostdeck/server/protocol"
 )
 
-// ipv6NetworkBits is the part of an IPv6 address that privacy extensions leave unchanged.
-const ipv6NetworkBits = 64
-
 // applyLookup updates the WAN fields of addresses. A failed look-up keeps the last value.
 func applyLookup(addresses *protocol.Addresses, lookup wanLookup, hasIPv6 bool) {
 	switch {
@@ -40,5 +37,5 @@ func isSameNetwork(previous *string, current netip.Addr) bool {
 		return false
 	}
 	address, err := netip.ParseAddr(*previous)
-	return err == nil && netip.PrefixFrom(address, ipv6NetworkBits).Contains(current)
+	return err == nil && protocol.IsSameWANAddress(address, current)
 }

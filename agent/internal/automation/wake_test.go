@@ -20,7 +20,7 @@ func (f *fixture) wakeInto(systemState string) {
 	f.change(func() { f.sleepTime += time.Hour })
 }
 
-func TestAWakeFiresOnceAndNotifiesTheDaemon(t *testing.T) {
+func TestAWakeFiresItsTriggerOnce(t *testing.T) {
 	runWithEngine(t, func(f *fixture) {
 		f.change(func() { f.sleepTime = time.Hour })
 		f.restart()
@@ -31,6 +31,18 @@ func TestAWakeFiresOnceAndNotifiesTheDaemon(t *testing.T) {
 		f.holdCPULoad(5, time.Minute)
 
 		require.Equal(f.t, []string{"a"}, f.listStartedKeys())
+	})
+}
+
+func TestAWakeNotifiesTheDaemonOnce(t *testing.T) {
+	runWithEngine(t, func(f *fixture) {
+		f.change(func() { f.sleepTime = time.Hour })
+		f.restart()
+		f.holdCPULoad(5, time.Minute)
+
+		f.change(func() { f.sleepTime += time.Minute })
+		f.holdCPULoad(5, time.Minute)
+
 		require.Equal(f.t, 1, readField(f, &f.wakeCount))
 	})
 }

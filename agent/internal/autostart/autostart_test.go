@@ -112,15 +112,18 @@ func TestEnableNeedsLaunchd(t *testing.T) {
 	require.False(t, installed.IsEnabled())
 }
 
-func TestDisableRemovesBothLaunchAgentsAndIsRepeatable(t *testing.T) {
+func TestDisableRemovesBothLaunchAgents(t *testing.T) {
 	installed := newInstallation(t, "hostdeck-agent", "hostdeck-menu")
 	installed.enable(t, "")
 
 	require.NoError(t, installed.Disable())
-	require.NoError(t, installed.Disable())
 
 	require.False(t, installed.IsEnabled())
 	require.NoFileExists(t, installed.getPlistPath("menu"))
+}
+
+func TestDisableSucceedsWithoutLaunchAgents(t *testing.T) {
+	require.NoError(t, newInstallation(t, "hostdeck-agent").Disable())
 }
 
 func TestStartDaemonBootstrapsAnUnloadedLaunchAgent(t *testing.T) {

@@ -92,13 +92,21 @@ func TestRunUsesStoredServer(t *testing.T) {
 	assert.Regexp(t, `Pairing code: +CODE0001`, runCLI(t, dataDirectory, "status").stdout)
 }
 
-func TestStatusNamesAccountAndHidesToken(t *testing.T) {
+func TestStatusNamesAccount(t *testing.T) {
 	t.Parallel()
 	dataDirectory, _ := startConnectedDaemon(t)
 
 	result := runCLI(t, dataDirectory, "status", "--json")
 
 	assert.Equal(t, &agenttest.Owner, decodeOutput[control.State](t, result).Owner)
+}
+
+func TestStatusHidesToken(t *testing.T) {
+	t.Parallel()
+	dataDirectory, _ := startConnectedDaemon(t)
+
+	result := runCLI(t, dataDirectory, "status", "--json")
+
 	assert.NotContains(t, result.stdout, "token-")
 }
 

@@ -6,9 +6,6 @@ import (
 	"hostdeck/server/protocol"
 )
 
-// ipv6NetworkBits is the prefix that stays the same while privacy addresses rotate.
-const ipv6NetworkBits = 64
-
 // WANAddresses is the last known public address of each family. The zero value knows neither.
 type WANAddresses struct {
 	IPv4 netip.Addr `json:"ipv4,omitzero"`
@@ -31,7 +28,7 @@ func updateAddress(known *netip.Addr, observedText *string) []AddressChange {
 		return nil
 	}
 	observed, err := netip.ParseAddr(*observedText)
-	if err != nil || isSameNetwork(*known, observed) {
+	if err != nil || protocol.IsSameWANAddress(*known, observed) {
 		return nil
 	}
 	change := AddressChange{Old: *known, New: observed}
@@ -40,8 +37,4 @@ func updateAddress(known *netip.Addr, observedText *string) []AddressChange {
 		return nil
 	}
 	return []AddressChange{change}
-}
-
-func isSameNetwork(a, b netip.Addr) bool {
-	return a == b || (a.Is6() && netip.PrefixFrom(a, ipv6NetworkBits).Contains(b))
 }

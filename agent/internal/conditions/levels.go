@@ -32,11 +32,7 @@ func ClassifyCPU(cpuPct *float64, thresholdPct int) Level {
 
 // ClassifyMemoryUse is met when thresholdPct or more of the memory is used.
 func ClassifyMemoryUse(snapshot protocol.Snapshot, thresholdPct int) Level {
-	if snapshot.MemUsedGb == nil || snapshot.MemTotalGb == nil || *snapshot.MemTotalGb <= 0 {
-		return LevelUnknown
-	}
-	usedPct := 100 * *snapshot.MemUsedGb / *snapshot.MemTotalGb
-	return classifyPercent(&usedPct, thresholdPct, memoryHysteresisPct)
+	return classifyPercent(snapshot.GetMemoryUsedPct(), thresholdPct, memoryHysteresisPct)
 }
 
 // ClassifyMemoryPressure is met at critical pressure, and cleared at normal pressure.
@@ -49,11 +45,7 @@ func ClassifyMemoryPressure(pressure *protocol.MemPressure) Level {
 
 // ClassifyStorage is met when the startup disk is nearly full.
 func ClassifyStorage(snapshot protocol.Snapshot) Level {
-	if snapshot.StorageFreeGb == nil || snapshot.StorageTotalGb == nil || *snapshot.StorageTotalGb <= 0 {
-		return LevelUnknown
-	}
-	usedPct := 100 * (*snapshot.StorageTotalGb - *snapshot.StorageFreeGb) / *snapshot.StorageTotalGb
-	return classifyPercent(&usedPct, storageThresholdPct, storageHysteresisPct)
+	return classifyPercent(snapshot.GetStorageUsedPct(), storageThresholdPct, storageHysteresisPct)
 }
 
 // ClassifyLowBattery is met at a low charge while not charging. Only a higher charge clears it, so

@@ -86,19 +86,30 @@ func TestDataDirectoryLongerThanSocketPathLimitWorks(t *testing.T) {
 	assert.Equal(t, "CODE0001", state.PairingCode)
 }
 
-func TestSocketLeftByCrashMeansNotRunningAndIsReplaced(t *testing.T) {
+// createStaleSocket returns a data directory with the socket file that a crash leaves.
+func createStaleSocket(t *testing.T) string {
+	t.Helper()
 	dataDirectory := t.TempDir()
 	listener, err := control.Listen(dataDirectory)
 	require.NoError(t, err)
 	listener.(*net.UnixListener).SetUnlinkOnClose(false)
 	require.NoError(t, listener.Close())
+	return dataDirectory
+}
 
-	_, errorBeforeRestart := control.NewClient(dataDirectory).GetState(t.Context())
+func TestStaleSocketMeansNotRunning(t *testing.T) {
+	_, err := control.NewClient(createStaleSocket(t)).GetState(t.Context())
+
+	assert.ErrorIs(t, err, control.ErrNotRunning)
+}
+
+func TestStaleSocketIsReplaced(t *testing.T) {
+	dataDirectory := createStaleSocket(t)
 	startServer(t, dataDirectory)
-	_, errorAfterRestart := control.NewClient(dataDirectory).GetState(t.Context())
 
-	assert.ErrorIs(t, errorBeforeRestart, control.ErrNotRunning)
-	assert.NoError(t, errorAfterRestart)
+	_, err := control.NewClient(dataDirectory).GetState(t.Context())
+
+	assert.NoError(t, err)
 }
 
 func TestSocketIsPrivate(t *testing.T) {

@@ -139,12 +139,24 @@ func TestScriptSettingsThatCannotBeStoredAreRetried(t *testing.T) {
 	assert.Equal(t, everyMonday, f.waitForAppliedSettings())
 }
 
-func TestNewOwnerGetsScriptsAndNoEarlierReport(t *testing.T) {
+func TestNewOwnerGetsScriptsWithTheirSchedules(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
 	script := f.importScript("echo private")
 	f.sendEveryMonday(script.Key)
 	f.waitForAppliedSettings()
+
+	require.NoError(t, f.Unpair(t.Context(), false))
+	f.server.EnterCode()
+	f.accept()
+
+	assert.Equal(t, []protocol.AgentScript{{Key: script.Key, Name: "job", Kind: script.Kind, Settings: everyMonday}}, f.connection.Hello.Scripts.Items)
+}
+
+func TestNewOwnerGetsNoEarlierReport(t *testing.T) {
+	t.Parallel()
+	f := startConnected(t)
+	script := f.importScript("echo private")
 	_, err := f.RunScript(t.Context(), script.Key, nil)
 	require.NoError(t, err)
 
@@ -153,7 +165,6 @@ func TestNewOwnerGetsScriptsAndNoEarlierReport(t *testing.T) {
 	f.accept()
 
 	assert.Empty(t, f.connection.Hello.OpenIds)
-	assert.Equal(t, []protocol.AgentScript{{Key: script.Key, Name: "job", Kind: script.Kind, Settings: everyMonday}}, f.connection.Hello.Scripts.Items)
 }
 
 func TestDamageToEveryStateFileKeepsScripts(t *testing.T) {

@@ -8,7 +8,6 @@ import (
 	"fmt"
 	"net/netip"
 	"path/filepath"
-	"strings"
 	"time"
 
 	"hostdeck/agent/internal/oscommand"
@@ -53,18 +52,6 @@ func OpenVNC(ctx context.Context, address string) error {
 		return runOpen(ctx, "vnc://["+ip.String()+"]")
 	}
 	return runOpen(ctx, "vnc://"+ip.String())
-}
-
-// CopyText puts text on the clipboard.
-func CopyText(ctx context.Context, text string) error {
-	ctx, cancel := context.WithTimeout(ctx, commandTimeout)
-	defer cancel()
-	command := oscommand.New(ctx, "pbcopy")
-	command.Stdin = strings.NewReader(text)
-	if err := command.Run(); err != nil {
-		return fmt.Errorf("run pbcopy: %w", err)
-	}
-	return nil
 }
 
 func runOpen(ctx context.Context, arguments ...string) error {

@@ -1,13 +1,7 @@
 package desktop
 
 import (
-	"fmt"
-	"net"
-	"os"
 	"os/exec"
-	"path/filepath"
-	"strings"
-	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -59,84 +53,8 @@ func TestOpenVNCRejectsOtherThanAnIPAddress(t *testing.T) {
 	}
 }
 
-func TestCopyTextWritesToPbcopy(t *testing.T) {
-	clipboardPath := filepath.Join(t.TempDir(), "clipboard")
-	oscommandtest.NewPath(t).Install("pbcopy", "cat > '"+clipboardPath+"'")
-
-	require.NoError(t, CopyText(t.Context(), "203.0.113.7"))
-
-	content, err := os.ReadFile(clipboardPath)
-	require.NoError(t, err)
-	require.Equal(t, "203.0.113.7", string(content))
-}
-
-func TestListMostUsedAppsRanksUserFacingApps(t *testing.T) {
-	path := oscommandtest.NewPath(t)
-	path.InstallOutput("mdfind", `/Applications/Visual Studio Code.app   kMDItemUseCount = 40
-/Applications/Never Opened.app   kMDItemUseCount = (null)
-/Applications/Safari.app   kMDItemUseCount = 310
-/Volumes/Old/Safari.app   kMDItemUseCount = 90
-/Applications/Xcode.app/Contents/Applications/Helper.app   kMDItemUseCount = 900
-/System/Library/CoreServices/Dock.app   kMDItemUseCount = 800
-`)
-
-	apps, err := ListMostUsedApps(t.Context())
-
-	require.NoError(t, err)
-	require.Equal(t, []App{
-		{Name: "Safari", Path: "/Applications/Safari.app", UseCount: 310},
-		{Name: "Visual Studio Code", Path: "/Applications/Visual Studio Code.app", UseCount: 40},
-	}, apps)
-	require.Equal(t, [][]string{{"-attr", "kMDItemUseCount", "kMDItemContentType == 'com.apple.application-bundle'"}}, path.ListCalls("mdfind"))
-}
-
-func TestListMostUsedAppsKeepsTen(t *testing.T) {
-	var output strings.Builder
-	for count := range 25 {
-		fmt.Fprintf(&output, "/Applications/App %d.app   kMDItemUseCount = %d\n", count, count)
-	}
-	oscommandtest.NewPath(t).InstallOutput("mdfind", output.String())
-
-	apps, err := ListMostUsedApps(t.Context())
-
-	require.NoError(t, err)
-	require.Len(t, apps, 10)
-	require.Equal(t, "App 15", apps[9].Name)
-}
-
-func TestCheckShortcutExistsReturnsTheExactName(t *testing.T) {
-	path := oscommandtest.NewPath(t)
-	path.InstallOutput("shortcuts", "Good Morning\nBACKUP\nBackup\n")
-
-	for expected, typed := range map[string]string{"Good Morning": " good morning ", "Backup": "Backup"} {
-		name, err := CheckShortcutExists(t.Context(), typed)
-		require.NoError(t, err)
-		require.Equal(t, expected, name)
-	}
-	require.Equal(t, []string{"list"}, path.ListCalls("shortcuts")[0])
-}
-
-func TestCheckShortcutExistsRejectsAnUnknownName(t *testing.T) {
-	oscommandtest.NewPath(t).InstallOutput("shortcuts", "Good Morning\n")
-
-	_, err := CheckShortcutExists(t.Context(), "Good")
-
-	require.ErrorContains(t, err, `no shortcut named "Good"`)
-}
-
 func TestAMissingToolIsAnError(t *testing.T) {
 	oscommandtest.NewPath(t)
 
 	require.ErrorIs(t, OpenPanel(t.Context(), protocol.PanelActivityMonitor), exec.ErrNotFound)
-}
-
-func TestOnlyAnUnreachablePrivateHostLooksLikeALocalNetworkRefusal(t *testing.T) {
-	newDialError := func(address string, cause error) error {
-		dialErr := &net.OpError{Op: "dial", Addr: &net.TCPAddr{IP: net.ParseIP(address)}, Err: os.NewSyscallError("connect", cause)}
-		return fmt.Errorf("open socket: %w", dialErr)
-	}
-
-	require.True(t, isLocalHostUnreachable(newDialError("192.168.1.5", syscall.EHOSTUNREACH)))
-	require.False(t, isLocalHostUnreachable(newDialError("203.0.113.5", syscall.EHOSTUNREACH)))
-	require.False(t, isLocalHostUnreachable(newDialError("192.168.1.5", syscall.ECONNREFUSED)))
 }

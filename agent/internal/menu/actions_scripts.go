@@ -15,7 +15,6 @@ import (
 )
 
 const (
-	stressTestDurationSec = 60
 	// maxOutputLength is how many characters of a script's output fit into a dialog.
 	maxOutputLength = 600
 )
@@ -96,8 +95,8 @@ func (c *Controller) importScript(ctx context.Context, request scripts.ImportReq
 func (c *Controller) runTest(ctx context.Context, testType protocol.TestType) error {
 	command := protocol.TestCommand{Type: testType}
 	if testType == protocol.TestTypeStress {
-		command.DurationSec = new(stressTestDurationSec)
-		message := fmt.Sprintf("Every core runs at full load for %d seconds. You can stop it from the menu.", stressTestDurationSec)
+		command.DurationSec = new(protocol.DefaultStressDurationSec)
+		message := fmt.Sprintf("Every core runs at full load for %d seconds. You can stop it from the menu.", protocol.DefaultStressDurationSec)
 		if err := desktop.AskConfirmation(ctx, "Start the stress test?", message, "Start"); err != nil {
 			return err
 		}

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/charmbracelet/x/ansi"
+
 	"hostdeck/agent/internal/control"
 	"hostdeck/agent/internal/desktop"
 	"hostdeck/server/protocol"
@@ -77,15 +79,11 @@ func buildConnectionSection(state control.State) []Item {
 	return items
 }
 
-// buildWrappedLabels breaks message at spaces into one label for each line.
+// buildWrappedLabels breaks message into one label for each line.
 func buildWrappedLabels(message string) []Item {
 	var labels []Item
-	for word := range strings.FieldsSeq(message) {
-		if last := len(labels) - 1; last >= 0 && len(labels[last].Title)+len(word) < maxLineLength {
-			labels[last].Title += " " + word
-		} else {
-			labels = append(labels, newLabel(word))
-		}
+	for line := range strings.Lines(ansi.Wordwrap(message, maxLineLength, "")) {
+		labels = append(labels, newLabel(strings.TrimSpace(line)))
 	}
 	return labels
 }

@@ -6,12 +6,12 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"hostdeck/server/protocol"
+
 	"github.com/charmbracelet/x/ansi"
 )
 
 const (
-	// MaxOutputBytes is the length of the cleaned output that a run keeps.
-	MaxOutputBytes = 2048
 	// maxRawBytes leaves room for the escape sequences of heavily colored output.
 	maxRawBytes = 32 << 10
 )
@@ -67,7 +67,7 @@ func (b *outputBuffer) read(isFinal bool) Output {
 	return output
 }
 
-// CleanOutput returns at most MaxOutputBytes of valid UTF-8 without escape sequences or control
+// CleanOutput returns at most protocol.MaxOutputBytes of valid UTF-8 without escape sequences or control
 // characters other than tab and line feed. A lone carriage return, which AppleScript uses, ends a line.
 func CleanOutput(raw string) Output {
 	text := ansi.Strip(strings.ToValidUTF8(raw, "\uFFFD"))
@@ -78,10 +78,10 @@ func CleanOutput(raw string) Output {
 		return character
 	}, lineEndingReplacer.Replace(text))
 
-	if len(text) <= MaxOutputBytes {
+	if len(text) <= protocol.MaxOutputBytes {
 		return Output{Text: text}
 	}
-	return Output{Text: strings.Clone(trimPartialCharacter(text[:MaxOutputBytes])), Truncated: true}
+	return Output{Text: strings.Clone(trimPartialCharacter(text[:protocol.MaxOutputBytes])), Truncated: true}
 }
 
 // trimPartialCharacter removes the leading bytes of a multi-byte character from the end of text.

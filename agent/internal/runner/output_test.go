@@ -6,6 +6,8 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"hostdeck/server/protocol"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -28,21 +30,21 @@ func TestCleanOutputKeepsOnlyText(t *testing.T) {
 }
 
 func TestCleanOutputKeepsExactlyTheLimit(t *testing.T) {
-	text := strings.Repeat("a", MaxOutputBytes)
+	text := strings.Repeat("a", protocol.MaxOutputBytes)
 
 	assert.Equal(t, Output{Text: text}, CleanOutput(text))
 }
 
 func TestCleanOutputCutsOnCharacterBoundary(t *testing.T) {
-	prefix := strings.Repeat("a", MaxOutputBytes-2)
+	prefix := strings.Repeat("a", protocol.MaxOutputBytes-2)
 
 	assert.Equal(t, Output{Text: prefix, Truncated: true}, CleanOutput(prefix+"世"))
 }
 
 func TestEscapeSequencesDoNotCountTowardsLimit(t *testing.T) {
-	output := CleanOutput(strings.Repeat("\x1b[31ma\x1b[0m", MaxOutputBytes))
+	output := CleanOutput(strings.Repeat("\x1b[31ma\x1b[0m", protocol.MaxOutputBytes))
 
-	assert.Equal(t, Output{Text: strings.Repeat("a", MaxOutputBytes)}, output)
+	assert.Equal(t, Output{Text: strings.Repeat("a", protocol.MaxOutputBytes)}, output)
 }
 
 func TestLiveOutputHoldsBackPartialCharacter(t *testing.T) {
@@ -67,12 +69,12 @@ func FuzzCleanOutput(f *testing.F) {
 	for raw := range cleanedByRaw {
 		f.Add(raw, uint16(0))
 	}
-	f.Add("世界", uint16(MaxOutputBytes-1))
+	f.Add("世界", uint16(protocol.MaxOutputBytes-1))
 
 	f.Fuzz(func(t *testing.T, raw string, paddingLength uint16) {
-		text := CleanOutput(strings.Repeat("a", int(paddingLength)%MaxOutputBytes) + raw).Text
+		text := CleanOutput(strings.Repeat("a", int(paddingLength)%protocol.MaxOutputBytes) + raw).Text
 
-		require.LessOrEqual(t, len(text), MaxOutputBytes)
+		require.LessOrEqual(t, len(text), protocol.MaxOutputBytes)
 		require.True(t, utf8.ValidString(text))
 		require.False(t, strings.ContainsFunc(text, func(character rune) bool {
 			return unicode.IsControl(character) && character != '\n' && character != '\t'

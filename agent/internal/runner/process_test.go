@@ -14,6 +14,7 @@ import (
 
 	"hostdeck/agent/internal/agenttest"
 	"hostdeck/agent/internal/runner"
+	"hostdeck/server/protocol"
 )
 
 const shortKillDelay = 50 * time.Millisecond
@@ -83,7 +84,7 @@ func TestStartNamesMissingProgram(t *testing.T) {
 func TestLargeOutputIsCutWithoutBlockingScript(t *testing.T) {
 	result := waitForExit(t, startShell(t, "yes | head -c 5000000"))
 
-	assert.Len(t, result.Output.Text, runner.MaxOutputBytes)
+	assert.Len(t, result.Output.Text, protocol.MaxOutputBytes)
 	assert.True(t, result.Output.Truncated)
 }
 

@@ -15,11 +15,8 @@ import (
 	"hostdeck/server/protocol"
 )
 
-// MaxScriptCount is the server's limit for one machine.
-const MaxScriptCount = 500
-
-// ErrTooManyScripts refuses an import past MaxScriptCount.
-var ErrTooManyScripts = fmt.Errorf("this computer already has %d scripts; remove one first", MaxScriptCount)
+// ErrTooManyScripts refuses an import past protocol.MaxScriptCount.
+var ErrTooManyScripts = fmt.Errorf("this computer already has %d scripts; remove one first", protocol.MaxScriptCount)
 
 // Import stores a copy of a file or bundle, or a reference to an app or shortcut. Importing the same
 // source again updates its script and keeps the settings, unless request.Name asks for another script.
@@ -83,7 +80,7 @@ func (s *Store) findPreviousImport(imported Script, requestedName string) (previ
 
 // add completes the staged script and renames it into the store, so it appears whole or not at all.
 func (s *Store) add(staging string, script Script, requestedName string) (Script, error) {
-	if len(s.List()) >= MaxScriptCount {
+	if len(s.List()) >= protocol.MaxScriptCount {
 		return Script{}, ErrTooManyScripts
 	}
 	name, err := s.chooseName(requestedName, script.Name)
@@ -91,7 +88,7 @@ func (s *Store) add(staging string, script Script, requestedName string) (Script
 		return Script{}, err
 	}
 	script.Key, script.Name = uuid.NewString(), name
-	script.Settings = newDefaultSettings()
+	script.Settings = protocol.NewDefaultScriptSettings()
 
 	if err := saveMetadata(staging, script); err != nil {
 		return Script{}, err

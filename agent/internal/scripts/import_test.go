@@ -190,7 +190,7 @@ func TestExampleIsInstalledOnce(t *testing.T) {
 
 func TestImportRefusesScriptPastLimit(t *testing.T) {
 	dataDirectory := t.TempDir()
-	for index := range scripts.MaxScriptCount {
+	for index := range protocol.MaxScriptCount {
 		require.NoError(t, os.MkdirAll(filepath.Join(dataDirectory, "scripts", fmt.Sprint(index), "automator", "a.workflow"), 0o700))
 	}
 

@@ -7,11 +7,10 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"hostdeck/server/protocol"
+
 	"golang.org/x/text/unicode/norm"
 )
-
-// maxNameLength is the server's limit, in characters.
-const maxNameLength = 120
 
 // normalizeName collapses white space and control characters, and composes accents, which macOS
 // file names hold decomposed.
@@ -29,7 +28,7 @@ func deriveName(fileName string) string {
 		fileName = strings.TrimSuffix(fileName, extension)
 	}
 	if name := normalizeName(fileName); name != "" {
-		return truncateName(name, maxNameLength)
+		return truncateName(name, protocol.MaxScriptNameLength)
 	}
 	return "Untitled"
 }
@@ -43,8 +42,8 @@ func truncateName(name string, length int) string {
 // no script has it.
 func (s *Store) chooseName(requestedName, defaultName string) (string, error) {
 	if requestedName != "" {
-		if utf8.RuneCountInString(requestedName) > maxNameLength {
-			return "", fmt.Errorf("a script name can have at most %d characters", maxNameLength)
+		if utf8.RuneCountInString(requestedName) > protocol.MaxScriptNameLength {
+			return "", fmt.Errorf("a script name can have at most %d characters", protocol.MaxScriptNameLength)
 		}
 		if _, taken := s.findByName(requestedName); taken {
 			return "", fmt.Errorf("another script is named %q; choose another name or remove that script", requestedName)
@@ -57,6 +56,6 @@ func (s *Store) chooseName(requestedName, defaultName string) (string, error) {
 			return name, nil
 		}
 		suffix := fmt.Sprintf(" %d", number)
-		name = truncateName(defaultName, maxNameLength-len(suffix)) + suffix
+		name = truncateName(defaultName, protocol.MaxScriptNameLength-len(suffix)) + suffix
 	}
 }

@@ -8,8 +8,6 @@
 package scripts
 
 import (
-	"time"
-
 	"hostdeck/server/protocol"
 )
 
@@ -34,15 +32,6 @@ type Script struct {
 // IsCopy is false for an app and a shortcut, which are run where they are.
 func (s Script) IsCopy() bool {
 	return s.Kind != protocol.ScriptKindApp && s.Kind != protocol.ScriptKindShortcut
-}
-
-func newDefaultSettings() protocol.ScriptSettings {
-	return protocol.ScriptSettings{
-		Enabled:         true,
-		Trigger:         protocol.TriggerManual,
-		MissedRunPolicy: protocol.MissedRunPolicyCatchUp,
-		TimeLimitSec:    int(time.Hour.Seconds()),
-	}
 }
 
 // ImportRequest names what to import. Exactly one of Path and Shortcut is set.

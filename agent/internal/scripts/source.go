@@ -174,7 +174,7 @@ func rebuildScript(scriptDirectory string) (Script, bool) {
 			}
 			script = newShortcutSource(string(shortcutName)).script
 		}
-		script.Key, script.Settings = filepath.Base(scriptDirectory), newDefaultSettings()
+		script.Key, script.Settings = filepath.Base(scriptDirectory), protocol.NewDefaultScriptSettings()
 		return script, true
 	}
 	return Script{}, false

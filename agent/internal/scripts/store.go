@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"maps"
 	"os"
 	"path/filepath"
 	"slices"
@@ -60,7 +61,7 @@ func Open(dataDirectory string) (*Store, error) {
 }
 
 func (s *Store) load(key string) error {
-	script := Script{Settings: newDefaultSettings()}
+	script := Script{Settings: protocol.NewDefaultScriptSettings()}
 	err := statefile.Load(filepath.Join(s.directory, key, metadataFileName), metadataVersion, &script)
 	if err != nil && !errors.Is(err, statefile.ErrDamaged) {
 		return err
@@ -98,14 +99,9 @@ func (s *Store) SaveRebuilt() error {
 func (s *Store) List() []Script {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	scripts := make([]Script, 0, len(s.scripts))
-	for _, script := range s.scripts {
-		scripts = append(scripts, script)
-	}
-	slices.SortFunc(scripts, func(a, b Script) int {
+	return slices.SortedFunc(maps.Values(s.scripts), func(a, b Script) int {
 		return cmp.Or(strings.Compare(strings.ToLower(a.Name), strings.ToLower(b.Name)), strings.Compare(a.Key, b.Key))
 	})
-	return scripts
 }
 
 // ListForServer returns the scripts as the protocol describes them.
@@ -128,12 +124,7 @@ func (s *Store) ListForServer() []protocol.AgentScript {
 func (s *Store) ListProblems() []error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	var problems []error
-	for _, problem := range s.problems {
-		problems = append(problems, problem)
-	}
-	slices.SortFunc(problems, func(a, b error) int { return strings.Compare(a.Error(), b.Error()) })
-	return problems
+	return slices.SortedFunc(maps.Values(s.problems), func(a, b error) int { return strings.Compare(a.Error(), b.Error()) })
 }
 
 // Get returns the script with key.

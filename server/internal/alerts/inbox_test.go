@@ -47,12 +47,19 @@ func TestReadingReachesOtherPhone(t *testing.T) {
 	phone.WaitFor(func(event protocol.PhoneEvent) bool { return event.AlertsChanged != nil })
 }
 
-func TestGuestCannotSeeOrClearOwnersAlerts(t *testing.T) {
+func TestGuestCannotSeeOwnersAlerts(t *testing.T) {
 	f := newFixture(t)
 	guest := f.server.AddGuest(f.machine, protocol.Permissions{CanView: true})
 	f.reportAddressChange()
 
 	assert.Empty(t, guest.ListAlerts().Items)
+}
+
+func TestGuestCannotClearOwnersAlerts(t *testing.T) {
+	f := newFixture(t)
+	guest := f.server.AddGuest(f.machine, protocol.Permissions{CanView: true})
+	f.reportAddressChange()
+
 	guest.Delete("/alerts").RequireStatus(http.StatusNoContent)
 	assert.Len(t, f.listTitles(), 1)
 }

@@ -3,6 +3,7 @@ package codes
 
 import (
 	"crypto/rand"
+	"math/big"
 	"strings"
 	"unicode"
 )
@@ -16,14 +17,10 @@ const (
 
 // Generate returns a uniformly random code of 38 bits.
 func Generate() string {
-	code := make([]byte, 0, codeLength)
-	for len(code) < codeLength {
-		// Rejection sampling avoids modulo bias.
-		var sample [1]byte
-		_, _ = rand.Read(sample[:]) // rand.Read never returns an error.
-		if index := int(sample[0] % 32); index < len(alphabet) {
-			code = append(code, alphabet[index])
-		}
+	code := make([]byte, codeLength)
+	for index := range code {
+		choice, _ := rand.Int(rand.Reader, big.NewInt(int64(len(alphabet)))) // rand.Reader never fails.
+		code[index] = alphabet[choice.Int64()]
 	}
 	return string(code)
 }

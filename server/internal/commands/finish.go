@@ -5,23 +5,15 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgx/v5"
-
 	"hostdeck/server/internal/postgres"
 	"hostdeck/server/protocol"
 )
 
-const (
-	// ResultGracePeriod is how long after its time limit a running command counts as lost.
-	ResultGracePeriod = 2 * time.Minute
-	sweepBatchSize    = 200
-
-	// isTarget matches a Target passed as $1, $2 and $3.
-	isTarget = ` id = $1 AND machine_id = $2 AND (kind = $3 OR ($3 = '' AND kind <> 'run')) `
-)
+// isTarget matches a Target passed as $1, $2 and $3.
+const isTarget = ` id = $1 AND machine_id = $2 AND kind = $3 `
 
 // Target names a command that an agent reports on. MachineID comes from the agent's credential,
-// which confines the agent to its own machine. An empty Kind matches every kind except runs.
+// which confines the agent to its own machine.
 type Target struct {
 	Kind      Kind
 	MachineID string
@@ -67,12 +59,11 @@ func (s *Service) RecordStarted(ctx context.Context, tx *postgres.Tx, started St
 }
 
 // Finish is FinishInTx in a transaction of its own.
-func (s *Service) Finish(ctx context.Context, target Target, outcome Outcome) (changed bool, err error) {
-	err = s.db.InTx(ctx, func(tx *postgres.Tx) error {
-		changed, err = s.FinishInTx(ctx, tx, target, outcome)
+func (s *Service) Finish(ctx context.Context, target Target, outcome Outcome) error {
+	return s.db.InTx(ctx, func(tx *postgres.Tx) error {
+		_, err := s.FinishInTx(ctx, tx, target, outcome)
 		return err
 	})
-	return changed, err
 }
 
 // FinishInTx stores the outcome of a running or lost command, and ignores any other target.
@@ -97,50 +88,6 @@ func (s *Service) InterruptUnlisted(ctx context.Context, machineID, connectionID
 			`machine_id = $3 AND finished_at IS NULL AND state = 'running' AND connection_id < $4
 			AND id::text <> ALL(SELECT lower(unnest($5::text[])))`, machineID, connectionID, openIDs)
 	})
-}
-
-// ExpireOverdue ends the commands that were not claimed in time.
-func (s *Service) ExpireOverdue(ctx context.Context) error {
-	return s.sweep(ctx, `state = 'expired', reason = 'not_delivered', finished_at = expires_at`,
-		isWaiting+`AND expires_at <= $1`, s.clock.Now())
-}
-
-// FailLost ends the running commands whose result is overdue.
-func (s *Service) FailLost(ctx context.Context) error {
-	return s.sweep(ctx, `state = 'failed', reason = 'lost', finished_at = $1`,
-		`finished_at IS NULL AND state = 'running' AND started_at + time_limit + $2 <= $1`,
-		s.clock.Now(), ResultGracePeriod)
-}
-
-// RepublishPending covers a replica that stopped between committing a command and announcing it.
-func (s *Service) RepublishPending(ctx context.Context) error {
-	machineIDs, err := postgres.QueryRows(ctx, s.db, pgx.RowTo[string], `
-		SELECT DISTINCT machine_id FROM commands WHERE finished_at IS NULL AND (state <> 'running' OR stop_requested)`)
-	if err != nil {
-		return fmt.Errorf("list machines with pending commands: %w", err)
-	}
-	for _, machineID := range machineIDs {
-		s.bus.PublishLocally(newPendingEvent(machineID))
-	}
-	return nil
-}
-
-// sweep applies assignments, in batches, to the matching rows that no other replica has locked.
-func (s *Service) sweep(ctx context.Context, assignments, condition string, args ...any) error {
-	sql := fmt.Sprintf(`
-		UPDATE commands SET %s, version = version + 1
-		WHERE id = ANY(ARRAY(SELECT id FROM commands WHERE %s LIMIT %d FOR UPDATE SKIP LOCKED))`,
-		assignments, condition, sweepBatchSize)
-	for count := sweepBatchSize; count == sweepBatchSize; {
-		err := s.db.InTx(ctx, func(tx *postgres.Tx) (err error) {
-			count, err = s.applyFinalState(ctx, tx, sql, args...)
-			return err
-		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // failWhere fails the commands that match condition, whose parameters start at $3.

@@ -30,11 +30,17 @@ func TestSecretHasNoDefault(t *testing.T) {
 	require.ErrorContains(t, err, "JWT_SECRET")
 }
 
-func TestByDefaultNoProxyIsTrustedAndMetricsAreOff(t *testing.T) {
+func TestNoProxyIsTrustedByDefault(t *testing.T) {
 	settings, err := config.Load(requiredSettings)
 
 	require.NoError(t, err)
 	require.Empty(t, settings.TrustedProxyCIDRs)
+}
+
+func TestMetricsAreOffByDefault(t *testing.T) {
+	settings, err := config.Load(requiredSettings)
+
+	require.NoError(t, err)
 	require.Empty(t, settings.MetricsAddress)
 }
 

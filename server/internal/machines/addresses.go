@@ -18,16 +18,7 @@ const (
 	maxLocalNameLength = 253
 	ipv4Bits           = 32
 	ipv6Bits           = 128
-	// Privacy extensions rotate the rest of an IPv6 address daily.
-	ipv6NetworkBits = 64
 )
-
-var carrierGradeNAT = netip.MustParsePrefix("100.64.0.0/10")
-
-// IsPublicAddress reports whether address can be a WAN address.
-func IsPublicAddress(address netip.Addr) bool {
-	return address.IsGlobalUnicast() && !address.IsPrivate() && !carrierGradeNAT.Contains(address)
-}
 
 // ListAddressChanges returns the machine's recent WAN addresses, newest first.
 func (s *Service) ListAddressChanges(ctx context.Context, machineID string) ([]protocol.AddressChange, error) {
@@ -49,7 +40,7 @@ func recordAddresses(ctx context.Context, tx *postgres.Tx, machineID string, add
 			SELECT ip FROM address_changes WHERE machine_id = $1 AND family = reported.family ORDER BY id DESC LIMIT 1
 		) AS latest ON true
 		WHERE reported.ip IS NOT NULL AND (latest.ip IS NULL OR NOT latest.ip <<= set_masklen(reported.ip, bits))`,
-		machineID, now, addresses.WanIP, ipv4Bits, addresses.WanIpv6, ipv6NetworkBits)
+		machineID, now, addresses.WanIP, ipv4Bits, addresses.WanIpv6, protocol.IPv6NetworkBits)
 	if err != nil {
 		return fmt.Errorf("record address change: %w", err)
 	}

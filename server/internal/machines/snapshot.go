@@ -48,23 +48,14 @@ func NormalizeSnapshot(snapshot *protocol.Snapshot, machineID string, now time.T
 
 func summarizeSnapshot(snapshot *protocol.Snapshot) protocol.MachineSummary {
 	summary := protocol.MachineSummary{
-		At:         snapshot.At,
-		CPUPct:     snapshot.CPUPct,
-		MemUsedPct: calculatePercentage(snapshot.MemUsedGb, snapshot.MemTotalGb),
-		UptimeSec:  snapshot.UptimeSec,
-	}
-	if freePct := calculatePercentage(snapshot.StorageFreeGb, snapshot.StorageTotalGb); freePct != nil {
-		summary.StorageUsedPct = new(100 - *freePct)
+		At:             snapshot.At,
+		CPUPct:         snapshot.CPUPct,
+		MemUsedPct:     snapshot.GetMemoryUsedPct(),
+		StorageUsedPct: snapshot.GetStorageUsedPct(),
+		UptimeSec:      snapshot.UptimeSec,
 	}
 	if battery := snapshot.Battery; battery != nil {
 		summary.BatteryPct, summary.Charging = &battery.Pct, battery.Charging
 	}
 	return summary
-}
-
-func calculatePercentage(part, total *float64) *float64 {
-	if part == nil || total == nil || *total <= 0 {
-		return nil
-	}
-	return new(min(max(*part / *total * 100, 0), 100))
 }

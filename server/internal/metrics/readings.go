@@ -41,10 +41,8 @@ func extractReadings(snapshot *protocol.Snapshot, interval time.Duration) readin
 	result := make(readings, len(storedMetrics))
 	result.set(protocol.MetricCPU, snapshot.CPUPct)
 	result.set(protocol.MetricGpu, snapshot.GpuPct)
-	result.set(protocol.MetricMemory, computePercent(snapshot.MemUsedGb, snapshot.MemTotalGb))
-	if freePct := computePercent(snapshot.StorageFreeGb, snapshot.StorageTotalGb); freePct != nil {
-		result.set(protocol.MetricStorage, new(100-*freePct))
-	}
+	result.set(protocol.MetricMemory, snapshot.GetMemoryUsedPct())
+	result.set(protocol.MetricStorage, snapshot.GetStorageUsedPct())
 	result.set(protocol.MetricDiskRead, snapshot.DiskReadMBs)
 	result.set(protocol.MetricDiskWrite, snapshot.DiskWriteMBs)
 	result.set(protocol.MetricNetDown, snapshot.NetDownKbps)
@@ -61,13 +59,6 @@ func extractReadings(snapshot *protocol.Snapshot, interval time.Duration) readin
 		result[protocol.MetricCPU] = reading{mean: computeMean(samples), peak: max(slices.Max(samples), *snapshot.CPUPct)}
 	}
 	return result
-}
-
-func computePercent(part, total *float64) *float64 {
-	if part == nil || total == nil || *total <= 0 {
-		return nil
-	}
-	return new(100 * *part / *total)
 }
 
 func computeMean(values []float64) float64 {

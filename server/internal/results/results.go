@@ -46,6 +46,5 @@ func (s *Service) Record(ctx context.Context, agent machines.Agent, result proto
 	if target.Kind == commands.KindTest && result.Measurements != nil {
 		outcome.Detail = result.Measurements
 	}
-	_, err = s.commands.Finish(ctx, target, outcome)
-	return err
+	return s.commands.Finish(ctx, target, outcome)
 }

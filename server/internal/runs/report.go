@@ -15,13 +15,6 @@ import (
 	"hostdeck/server/protocol"
 )
 
-const (
-	maxOutputBytes      = 2048
-	maxScriptNameLength = 120
-	// defaultTimeLimitSec applies to a local run whose script has since been removed.
-	defaultTimeLimitSec = 3600
-)
-
 // IsFinal reports whether state is one that never changes to an unfinished one.
 func IsFinal(state protocol.RunState) bool {
 	return state == protocol.RunStateSucceeded || state == protocol.RunStateFailed || state == protocol.RunStateExpired
@@ -45,8 +38,7 @@ func (s *Service) ApplyReport(ctx context.Context, machineID, connectionID strin
 	if report.StartedAt != nil && report.FinishedAt != nil {
 		outcome.Duration = new(report.FinishedAt.Sub(*report.StartedAt))
 	}
-	_, err := s.commands.Finish(ctx, target, outcome)
-	return err
+	return s.commands.Finish(ctx, target, outcome)
 }
 
 // applyLocalReport handles a run that the agent started itself, whose first report can be any.
@@ -80,9 +72,9 @@ func (s *Service) describeLocalRun(ctx context.Context, target commands.Target, 
 	local := commands.Started{
 		Target:    target,
 		StartedAt: getStartTime(report, s.clock.Now()),
-		TimeLimit: defaultTimeLimitSec * time.Second,
+		TimeLimit: protocol.DefaultTimeLimitSec * time.Second,
 		Detail: origin{
-			ScriptName:   validation.NormalizeName(report.ScriptName, maxScriptNameLength),
+			ScriptName:   validation.NormalizeName(report.ScriptName, protocol.MaxScriptNameLength),
 			Source:       report.Source,
 			Trigger:      report.Trigger,
 			ScheduledFor: report.ScheduledFor,
@@ -120,8 +112,8 @@ func newOutcome(report protocol.RunReport) commands.Outcome {
 
 func newProgress(report protocol.RunReport) progress {
 	result := progress{ExitCode: report.ExitCode, Output: report.Output, OutputTruncated: report.OutputTruncated}
-	if len(result.Output) > maxOutputBytes {
-		result.Output, result.OutputTruncated = strings.ToValidUTF8(result.Output[:maxOutputBytes], ""), true
+	if len(result.Output) > protocol.MaxOutputBytes {
+		result.Output, result.OutputTruncated = strings.ToValidUTF8(result.Output[:protocol.MaxOutputBytes], ""), true
 	}
 	return result
 }

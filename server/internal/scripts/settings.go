@@ -18,13 +18,6 @@ const (
 	defaultPreviewCount = 3
 )
 
-var defaultSettings = protocol.ScriptSettings{
-	Enabled:         true,
-	Trigger:         protocol.TriggerManual,
-	MissedRunPolicy: protocol.MissedRunPolicyCatchUp,
-	TimeLimitSec:    3600,
-}
-
 // PreviewSchedule returns the next occurrences of a schedule that is not saved.
 func (s *Service) PreviewSchedule(request protocol.SchedulePreviewRequest) ([]time.Time, error) {
 	parsed, err := schedule.Parse(request.TimeOfDay, request.Weekdays)

@@ -17,12 +17,7 @@ import (
 	"hostdeck/server/protocol"
 )
 
-const (
-	// MaxPerMachine is the number of scripts that one machine can have.
-	MaxPerMachine = 500
-	maxKeyLength  = 64
-	maxNameLength = 120
-)
+const maxKeyLength = 64
 
 // changeSet is the difference between the stored and the reported list.
 type changeSet struct {
@@ -71,8 +66,8 @@ func (s *Service) CollectSettingsMessages(ctx context.Context, machineID string)
 }
 
 func checkReportedScripts(reported []protocol.AgentScript) error {
-	if len(reported) > MaxPerMachine {
-		return problem.Newf(protocol.ProblemCodeLimitExceeded, "a machine can have %d scripts", MaxPerMachine)
+	if len(reported) > protocol.MaxScriptCount {
+		return problem.Newf(protocol.ProblemCodeLimitExceeded, "a machine can have %d scripts", protocol.MaxScriptCount)
 	}
 	seenKeys := make(map[string]bool, len(reported))
 	for _, script := range reported {
@@ -110,7 +105,7 @@ func compareScripts(machineID string, stored []scriptRow, reported []protocol.Ag
 // after a new pairing or after the database was restored from a backup.
 func applyReport(row scriptRow, script protocol.AgentScript) scriptRow {
 	row.Key, row.Kind, row.ExampleID = script.Key, script.Kind, nil
-	row.Name = cmp.Or(validation.NormalizeName(script.Name, maxNameLength), script.Key)
+	row.Name = cmp.Or(validation.NormalizeName(script.Name, protocol.MaxScriptNameLength), script.Key)
 	if script.ExampleID != nil {
 		row.ExampleID = new(validation.NormalizeName(*script.ExampleID, maxKeyLength))
 	}
@@ -125,7 +120,7 @@ func applyReport(row scriptRow, script protocol.AgentScript) scriptRow {
 	row.Settings, row.Revision = normalizeSettings(script.Settings), row.AppliedRevision
 	// The laptop rule is left out: a charger trigger on a desktop is harmless and never fires.
 	if checkSettings(script.Settings, protocol.MachineKindLaptop) != nil {
-		row.Settings, row.Revision = defaultSettings, row.AppliedRevision+1
+		row.Settings, row.Revision = protocol.NewDefaultScriptSettings(), row.AppliedRevision+1
 	}
 	return row
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hostdeck/server/internal/apitest"
-	"hostdeck/server/internal/scripts"
 	"hostdeck/server/protocol"
 )
 
@@ -111,7 +110,7 @@ func TestInvalidSettingsOfAgentAreReplaced(t *testing.T) {
 
 func TestScriptListIsLimited(t *testing.T) {
 	f := newFixture(t)
-	items := make([]protocol.AgentScript, scripts.MaxPerMachine+1)
+	items := make([]protocol.AgentScript, protocol.MaxScriptCount+1)
 	for index := range items {
 		items[index] = apitest.NewScript(fmt.Sprint("script-", index))
 	}
@@ -119,7 +118,7 @@ func TestScriptListIsLimited(t *testing.T) {
 	f.reportScripts(items...)
 	require.Len(t, f.owner.ListScripts(f.machine.ID), 1)
 	f.reportScripts(items[1:]...)
-	require.Len(t, f.owner.ListScripts(f.machine.ID), scripts.MaxPerMachine)
+	require.Len(t, f.owner.ListScripts(f.machine.ID), protocol.MaxScriptCount)
 }
 
 func TestListWithRepeatedKeyIsIgnored(t *testing.T) {

@@ -6,9 +6,6 @@ import (
 	"reflect"
 	"strings"
 	"time"
-	"unicode"
-
-	"hostdeck/server/internal/problem"
 )
 
 type enum interface {
@@ -76,22 +73,4 @@ func isSupportedInteger(integer int64) bool {
 func isSupportedTime(instant time.Time) bool {
 	year := instant.UTC().Year()
 	return year >= 1 && year <= 9000
-}
-
-// NormalizeName puts name on one line, with single spaces, and cuts it to maxLength characters.
-func NormalizeName(name string, maxLength int) string {
-	words := strings.FieldsFunc(name, func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.IsControl(character)
-	})
-	characters := []rune(strings.Join(words, " "))
-	return strings.TrimSpace(string(characters[:min(len(characters), maxLength)]))
-}
-
-// RequireName is NormalizeName for a request field that must not end up empty.
-func RequireName(field, name string) (string, error) {
-	normalized := NormalizeName(name, math.MaxInt)
-	if normalized == "" {
-		return "", problem.Field(field, messageRequired)
-	}
-	return normalized, nil
 }

@@ -62,11 +62,23 @@ func TestPhysicalInterfaceNames(t *testing.T) {
 	}
 }
 
-func TestMeasureVolumesCountsEachContainerOnceAndSkipsEjectedVolumes(t *testing.T) {
+func TestMeasureVolumesCountsEachContainerOnce(t *testing.T) {
 	directory := t.TempDir()
 
 	volumes, err := MeasureVolumes(t.Context(), Mount{Name: "Startup", Path: directory, Container: "disk3"}, []Mount{
 		{Name: "Sibling", Path: directory, Container: "disk3"},
+		{Name: "External", Path: directory, Container: "disk5"},
+	})
+
+	require.NoError(t, err)
+	require.Len(t, volumes, 2)
+	assert.Equal(t, []string{"Startup", "External"}, []string{volumes[0].Name, volumes[1].Name})
+}
+
+func TestMeasureVolumesSkipsEjectedVolume(t *testing.T) {
+	directory := t.TempDir()
+
+	volumes, err := MeasureVolumes(t.Context(), Mount{Name: "Startup", Path: directory, Container: "disk3"}, []Mount{
 		{Name: "Ejected", Path: filepath.Join(directory, "missing"), Container: "disk4"},
 		{Name: "External", Path: directory, Container: "disk5"},
 	})

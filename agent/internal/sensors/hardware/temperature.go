@@ -1,6 +1,7 @@
 package hardware
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/shirou/gopsutil/v4/sensors"
@@ -49,10 +50,5 @@ func FindCPUTemperature(readings []sensors.TemperatureStat, groups [][]string) (
 }
 
 func hasAnyPrefix(name string, prefixes []string) bool {
-	for _, prefix := range prefixes {
-		if strings.HasPrefix(name, prefix) {
-			return true
-		}
-	}
-	return false
+	return slices.ContainsFunc(prefixes, func(prefix string) bool { return strings.HasPrefix(name, prefix) })
 }

@@ -37,3 +37,7 @@ func (h *Handlers) RemoveAlertEmail(ctx context.Context, _ RemoveAlertEmailReque
 	user, err := h.Auth.GetUser(ctx, session)
 	return RemoveAlertEmail200JSONResponse(user), err
 }
+
+func (h *Handlers) DeleteAccount(ctx context.Context, request DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.Accounts.Delete(ctx, getSession(ctx).UserID, request.Body.Password)
+}

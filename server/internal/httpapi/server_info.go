@@ -6,7 +6,6 @@ import (
 
 	"github.com/go-chi/chi/v5/middleware"
 
-	"hostdeck/server/internal/machines"
 	"hostdeck/server/internal/problem"
 	"hostdeck/server/protocol"
 )
@@ -43,5 +42,5 @@ func (h *Handlers) GetServerInfo(_ context.Context, _ GetServerInfoRequestObject
 // GetClientAddress returns the caller's address, honoring only trusted proxies.
 func (h *Handlers) GetClientAddress(ctx context.Context, _ GetClientAddressRequestObject) (GetClientAddressResponseObject, error) {
 	address := middleware.GetClientIPAddr(ctx).WithZone("")
-	return GetClientAddress200JSONResponse{IP: address.String(), IsPublic: machines.IsPublicAddress(address)}, nil
+	return GetClientAddress200JSONResponse{IP: address.String(), IsPublic: protocol.IsPublicAddress(address)}, nil
 }
