@@ -1,4 +1,5 @@
--- One row for each run, test, photo and install.
+-- One row for each run, test, photo and install. No foreign key refers to this table: each would
+-- cost a query for every row when a long history is deleted.
 CREATE TABLE commands (
     id uuid PRIMARY KEY,
     machine_id uuid NOT NULL REFERENCES machines ON DELETE CASCADE,

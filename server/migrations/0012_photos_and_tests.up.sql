@@ -14,10 +14,11 @@ $$;
 CREATE TRIGGER photo_deleted AFTER DELETE ON commands
     FOR EACH ROW WHEN (OLD.kind = 'photo') EXECUTE FUNCTION queue_photo_file_removal();
 
--- Bytes that a speed test has moved, on any replica.
+-- Bytes that each machine's newest speed test has moved, on any replica.
 CREATE TABLE speed_test_transfers (
-    command_id uuid NOT NULL REFERENCES commands ON DELETE CASCADE,
+    machine_id uuid NOT NULL REFERENCES machines ON DELETE CASCADE,
     direction text NOT NULL,
+    command_id uuid NOT NULL,
     byte_count bigint NOT NULL,
-    PRIMARY KEY (command_id, direction)
+    PRIMARY KEY (machine_id, direction)
 );

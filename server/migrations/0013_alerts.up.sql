@@ -15,7 +15,7 @@ CREATE TABLE alerts (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     machine_id uuid NOT NULL REFERENCES machines ON DELETE CASCADE,
-    run_id uuid REFERENCES commands ON DELETE SET NULL,
+    run_id uuid, -- The run may have been deleted.
     type text NOT NULL,
     is_recovery boolean NOT NULL,
     title text NOT NULL,
@@ -27,7 +27,6 @@ CREATE TABLE alerts (
 CREATE INDEX alerts_by_user ON alerts (user_id, at, id);
 CREATE INDEX alerts_unread ON alerts (user_id) WHERE NOT read;
 CREATE INDEX alerts_by_machine ON alerts (machine_id);
-CREATE INDEX alerts_by_run ON alerts (run_id) WHERE run_id IS NOT NULL;
 CREATE INDEX alerts_by_time ON alerts (at);
 
 -- What deduplication and rate limits need. It outlives a cleared inbox, and holds no text.

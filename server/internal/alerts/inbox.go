@@ -17,7 +17,11 @@ import (
 // Retention is the age at which an alert leaves the inbox.
 const Retention = 90 * 24 * time.Hour
 
-const selectAlerts = `SELECT id, machine_id, run_id, type, is_recovery, title, body, channels, read, at FROM alerts `
+// selectAlerts yields no run_id once the run has been deleted.
+const selectAlerts = `
+	SELECT id, machine_id, (SELECT id FROM commands WHERE commands.id = run_id) AS run_id,
+		type, is_recovery, title, body, channels, read, at
+	FROM alerts `
 
 // List returns one page of the user's inbox, newest first.
 func (s *Service) List(ctx context.Context, userID string, page paging.Page) (protocol.AlertList, error) {
