@@ -16,15 +16,15 @@ import (
 )
 
 const (
-	lookupTimeout      = 5 * time.Second
-	maximumAnswerBytes = 1024
+	lookupTimeout  = 5 * time.Second
+	maxAnswerBytes = 1024
 )
 
 // familyLookup is the result for one address family. The zero value is a failed look-up.
 type familyLookup struct {
 	public netip.Addr
-	// isUnknowable means that the server sees a private address and no echo URL is set.
-	isUnknowable bool
+	// isPrivateOnly means that the server sees a private address and no echo URL is set.
+	isPrivateOnly bool
 }
 
 type wanLookup struct {
@@ -84,8 +84,8 @@ func (r wanResolver) lookUp(ctx context.Context, serverURL, echoURL string) wanL
 		addressURL := strings.TrimSuffix(serverURL, "/") + "/address"
 		ipv4, ipv6 := r.ipv4.askServer(ctx, addressURL), r.ipv6.askServer(ctx, addressURL)
 		lookup = wanLookup{
-			ipv4:            familyLookup{public: ipv4.public, isUnknowable: ipv4.isPrivate && echoURL == ""},
-			ipv6:            familyLookup{public: ipv6.public, isUnknowable: ipv6.isPrivate && echoURL == ""},
+			ipv4:            familyLookup{public: ipv4.public, isPrivateOnly: ipv4.isPrivate && echoURL == ""},
+			ipv6:            familyLookup{public: ipv6.public, isPrivateOnly: ipv6.isPrivate && echoURL == ""},
 			isServerReached: ipv4.isReached || ipv6.isReached,
 			isSeenAsPrivate: ipv4.isPrivate || ipv6.isPrivate,
 		}
@@ -154,5 +154,5 @@ func (c familyClient) fetchBody(ctx context.Context, target string) ([]byte, err
 	if response.StatusCode != http.StatusOK {
 		return nil, fmt.Errorf("GET %s: status %d", request.URL.Redacted(), response.StatusCode)
 	}
-	return io.ReadAll(io.LimitReader(response.Body, maximumAnswerBytes))
+	return io.ReadAll(io.LimitReader(response.Body, maxAnswerBytes))
 }

@@ -90,12 +90,12 @@ func TestRedirectIsNotFollowed(t *testing.T) {
 	assert.Zero(t, target.requestCount.Load())
 }
 
-func TestPrivateAnswerWithoutEchoURLIsUnknowable(t *testing.T) {
+func TestPrivateAnswerWithoutEchoURLIsPrivateOnly(t *testing.T) {
 	server := startTextServer(t, formatAnswer("192.168.1.5", false))
 
 	lookup := newWANResolver().lookUp(t.Context(), server.URL, "")
 
-	assert.Equal(t, wanLookup{isServerReached: true, isSeenAsPrivate: true, ipv4: familyLookup{isUnknowable: true}}, lookup)
+	assert.Equal(t, wanLookup{isServerReached: true, isSeenAsPrivate: true, ipv4: familyLookup{isPrivateOnly: true}}, lookup)
 }
 
 func TestPrivateAnswerUsesEchoService(t *testing.T) {

@@ -115,7 +115,7 @@ func TestUnchangedStateIsNotReported(t *testing.T) {
 }
 
 func TestMonitorNoticesScreenSharingSwitchedOff(t *testing.T) {
-	listener := startGreeter(t, appleGreeting)
+	listener := startGreetingServer(t, appleGreeting)
 	fixture := newFixture(t, Options{ScreenSharingAddress: listener.Addr().String()})
 	require.True(t, fixture.start().VNCAvailable)
 	require.NoError(t, listener.Close())

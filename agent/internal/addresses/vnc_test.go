@@ -11,8 +11,8 @@ import (
 
 const appleGreeting = "RFB 003.889\n"
 
-// startGreeter listens on a free loopback port and sends greeting to each client.
-func startGreeter(t *testing.T, greeting string) net.Listener {
+// startGreetingServer listens on a free loopback port and sends greeting to each client.
+func startGreetingServer(t *testing.T, greeting string) net.Listener {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
@@ -37,6 +37,6 @@ func TestProbeAcceptsOnlyRFBGreeting(t *testing.T) {
 		"SSH-2.0-OpenSSH_9\r\n": false,
 		"RFB":                   false,
 	} {
-		assert.Equal(t, expected, probeScreenSharing(t.Context(), startGreeter(t, greeting).Addr().String()), "greeting %q", greeting)
+		assert.Equal(t, expected, probeScreenSharing(t.Context(), startGreetingServer(t, greeting).Addr().String()), "greeting %q", greeting)
 	}
 }

@@ -11,7 +11,7 @@ func applyLookup(addresses *protocol.Addresses, lookup wanLookup, hasIPv6 bool) 
 	switch {
 	case lookup.ipv4.public.IsValid():
 		addresses.WanIP = new(lookup.ipv4.public.String())
-	case lookup.ipv4.isUnknowable:
+	case lookup.ipv4.isPrivateOnly:
 		addresses.WanIP = nil
 	}
 
@@ -20,7 +20,7 @@ func applyLookup(addresses *protocol.Addresses, lookup wanLookup, hasIPv6 bool) 
 		if !isSameNetwork(addresses.WanIpv6, lookup.ipv6.public) {
 			addresses.WanIpv6 = new(lookup.ipv6.public.String())
 		}
-	case lookup.ipv6.isUnknowable, lookup.isServerReached && !hasIPv6:
+	case lookup.ipv6.isPrivateOnly, lookup.isServerReached && !hasIPv6:
 		addresses.WanIpv6 = nil
 	}
 

@@ -44,7 +44,7 @@ func TestApplyLookup(t *testing.T) {
 		"server on the LAN clears the addresses of another network": {
 			lookup: wanLookup{
 				isServerReached: true, isSeenAsPrivate: true,
-				ipv4: familyLookup{isUnknowable: true}, ipv6: familyLookup{isUnknowable: true},
+				ipv4: familyLookup{isPrivateOnly: true}, ipv6: familyLookup{isPrivateOnly: true},
 			},
 			expected: protocol.Addresses{WanIsPrivate: true},
 		},

@@ -100,9 +100,9 @@ func TestAStressTestFiresNoCPUTriggerOrAlert(t *testing.T) {
 		f.saveScripts(newThresholdTrigger(protocol.TriggerCPUHigh, 70))
 		f.holdCPULoad(10, 0)
 
-		f.change(func() { f.isStressTestRunning = true })
+		f.updateState(func() { f.isStressTestRunning = true })
 		f.holdCPULoad(100, 5*time.Minute)
-		f.change(func() { f.isStressTestRunning = false })
+		f.updateState(func() { f.isStressTestRunning = false })
 		f.holdCPULoad(100, sampleInterval)
 
 		require.Empty(f.t, f.listAlertDetails())

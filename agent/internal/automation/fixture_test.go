@@ -68,9 +68,9 @@ func (f *fixture) restart() {
 	engine, err := New(Options{
 		Clock: clockwork.NewRealClock(), Logger: slog.New(slog.DiscardHandler), DataDirectory: f.dataDirectory,
 		Scripts: f, Runs: f, Sampler: f,
-		ReportAlert:         func(alert protocol.AlertReport) { f.change(func() { f.alerts = append(f.alerts, alert) }) },
+		ReportAlert:         func(alert protocol.AlertReport) { f.updateState(func() { f.alerts = append(f.alerts, alert) }) },
 		IsStressTestRunning: func() bool { return readField(f, &f.isStressTestRunning) },
-		OnWake:              func() { f.change(func() { f.wakeCount++ }) },
+		OnWake:              func() { f.updateState(func() { f.wakeCount++ }) },
 	})
 	require.NoError(f.t, err)
 	engine.readSleepTime = func() (time.Duration, error) { return readField(f, &f.sleepTime), nil }
@@ -83,7 +83,7 @@ func (f *fixture) restart() {
 	synctest.Wait()
 }
 
-func (f *fixture) change(apply func()) {
+func (f *fixture) updateState(apply func()) {
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
 	apply()
@@ -98,7 +98,7 @@ func readField[T any](f *fixture, field *T) T {
 func (f *fixture) List() []scripts.Script { return slices.Clone(readField(f, &f.scripts)) }
 
 func (f *fixture) Start(request runs.Request) *runs.Run {
-	f.change(func() { f.requests, f.startTimes = append(f.requests, request), append(f.startTimes, time.Now().UTC()) })
+	f.updateState(func() { f.requests, f.startTimes = append(f.requests, request), append(f.startTimes, time.Now().UTC()) })
 	return nil
 }
 
@@ -107,7 +107,7 @@ func (f *fixture) Record(report protocol.RunReport) {
 }
 
 func (f *fixture) SetIdleTimeNeeded(isNeeded bool) {
-	f.change(func() { f.isIdleTimeNeeded = isNeeded })
+	f.updateState(func() { f.isIdleTimeNeeded = isNeeded })
 }
 
 func (f *fixture) FindBusiestApp(context.Context) (protocol.AppCPU, bool) {
@@ -120,7 +120,7 @@ func (f *fixture) saveScripts(allSettings ...protocol.ScriptSettings) {
 	for index, settings := range allSettings {
 		allScripts = append(allScripts, scripts.Script{Key: string(rune('a' + index)), Settings: settings})
 	}
-	f.change(func() { f.scripts = allScripts })
+	f.updateState(func() { f.scripts = allScripts })
 	f.Notify()
 	synctest.Wait()
 }

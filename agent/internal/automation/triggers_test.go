@@ -46,7 +46,7 @@ func TestAScheduleFollowsATimeZoneChangeWithoutSamples(t *testing.T) {
 	runWithEngine(t, func(f *fixture) {
 		f.saveScripts(newDailySchedule("01:05"))
 
-		f.change(func() { f.location = time.FixedZone("CET", 3600) })
+		f.updateState(func() { f.location = time.FixedZone("CET", 3600) })
 		time.Sleep(2 * time.Hour)
 
 		require.Equal(f.t, []time.Time{time.Date(2000, 1, 1, 0, 5, 0, 0, time.UTC)}, readField(f, &f.startTimes))
@@ -122,7 +122,7 @@ func TestASleepRestartsTheCPUMinute(t *testing.T) {
 		f.holdCPULoad(10, 0)
 		f.holdCPULoad(100, 40*time.Second)
 
-		f.change(func() { f.sleepTime += time.Hour })
+		f.updateState(func() { f.sleepTime += time.Hour })
 		f.holdCPULoad(100, 40*time.Second)
 
 		require.Empty(f.t, f.listStartedKeys())

@@ -17,17 +17,17 @@ const (
 // wakeInto ends a sleep, with systemState as the output of pmset.
 func (f *fixture) wakeInto(systemState string) {
 	f.path.InstallOutput("pmset", systemState)
-	f.change(func() { f.sleepTime += time.Hour })
+	f.updateState(func() { f.sleepTime += time.Hour })
 }
 
 func TestAWakeFiresItsTriggerOnce(t *testing.T) {
 	runWithEngine(t, func(f *fixture) {
-		f.change(func() { f.sleepTime = time.Hour })
+		f.updateState(func() { f.sleepTime = time.Hour })
 		f.restart()
 		f.saveScripts(newTrigger(protocol.TriggerWake))
 		f.holdCPULoad(5, time.Minute)
 
-		f.change(func() { f.sleepTime += time.Minute })
+		f.updateState(func() { f.sleepTime += time.Minute })
 		f.holdCPULoad(5, time.Minute)
 
 		require.Equal(f.t, []string{"a"}, f.listStartedKeys())
@@ -36,11 +36,11 @@ func TestAWakeFiresItsTriggerOnce(t *testing.T) {
 
 func TestAWakeNotifiesTheDaemonOnce(t *testing.T) {
 	runWithEngine(t, func(f *fixture) {
-		f.change(func() { f.sleepTime = time.Hour })
+		f.updateState(func() { f.sleepTime = time.Hour })
 		f.restart()
 		f.holdCPULoad(5, time.Minute)
 
-		f.change(func() { f.sleepTime += time.Minute })
+		f.updateState(func() { f.sleepTime += time.Minute })
 		f.holdCPULoad(5, time.Minute)
 
 		require.Equal(f.t, 1, readField(f, &f.wakeCount))

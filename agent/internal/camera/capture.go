@@ -16,8 +16,8 @@ import (
 )
 
 const (
-	captureTimeout    = 20 * time.Second
-	maximumImageBytes = 10_000_000
+	captureTimeout = 20 * time.Second
+	maxImageBytes  = 10_000_000
 )
 
 var jpegSignature = []byte{0xFF, 0xD8, 0xFF}
@@ -86,8 +86,8 @@ func (p platform) captureImage(ctx context.Context, tool captureTool) ([]byte, e
 	if err != nil {
 		return nil, p.classifyError(output, fmt.Errorf("%s wrote no readable image", tool.name))
 	}
-	if !bytes.HasPrefix(image, jpegSignature) || len(image) > maximumImageBytes {
-		return nil, fmt.Errorf("%s wrote %d bytes, expected a JPEG of at most %d", tool.name, len(image), maximumImageBytes)
+	if !bytes.HasPrefix(image, jpegSignature) || len(image) > maxImageBytes {
+		return nil, fmt.Errorf("%s wrote %d bytes, expected a JPEG of at most %d", tool.name, len(image), maxImageBytes)
 	}
 	return image, nil
 }

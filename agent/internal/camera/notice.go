@@ -13,11 +13,11 @@ import (
 )
 
 const (
-	noticeTitle       = "Hostdeck"
-	noticeSeconds     = "5"
-	noticeTimeout     = 20 * time.Second
-	queryTimeout      = 5 * time.Second
-	maximumNameLength = 60
+	noticeTitle   = "Hostdeck"
+	noticeSeconds = "5"
+	noticeTimeout = 20 * time.Second
+	queryTimeout  = 5 * time.Second
+	maxNameLength = 60
 	// zenityTimeoutExitCode means that the dialog stayed open for its whole time.
 	zenityTimeoutExitCode = 5
 )
@@ -48,7 +48,7 @@ func formatNotice(requesterName string) string {
 	if name == "" {
 		name = "someone with access to this computer"
 	}
-	return fmt.Sprintf("The camera takes a photo in %s seconds.\n\nRequested by %.*s.", noticeSeconds, maximumNameLength, name)
+	return fmt.Sprintf("The camera takes a photo in %s seconds.\n\nRequested by %.*s.", noticeSeconds, maxNameLength, name)
 }
 
 func showMacOSNotice(ctx context.Context, message string) error {

@@ -34,7 +34,7 @@ func serveDesktopState(t *testing.T) string {
 	dataDirectory := t.TempDir()
 	service := &controltest.Service{State: control.State{
 		Info:     protocol.MachineInfo{Addresses: protocol.Addresses{LanIP: new("192.168.1.10")}},
-		Settings: settings.Settings{FolderShortcuts: []string{"/Users/ada/Projects"}},
+		Settings: settings.Settings{LauncherDirectories: []string{"/Users/ada/Projects"}},
 		Peers: []protocol.PeerMachine{
 			{ID: "1", Name: "Studio", LanIP: new("192.168.1.20"), VncAvailable: true},
 			{ID: "2", Name: "Mini", LanIP: new("192.168.1.30")},

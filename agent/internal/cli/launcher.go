@@ -50,9 +50,9 @@ func newFoldersCommand(app *application) *cobra.Command {
 			return err
 		}
 		if *isJSON {
-			return printJSON(command, state.Settings.FolderShortcuts)
+			return printJSON(command, state.Settings.LauncherDirectories)
 		}
-		for _, path := range state.Settings.FolderShortcuts {
+		for _, path := range state.Settings.LauncherDirectories {
 			printLine(command, "%s", path)
 		}
 		return nil
@@ -66,7 +66,7 @@ func newOpenCommand(app *application) *cobra.Command {
 		newOpenPanelCommand("storage", "Open the Storage settings", protocol.PanelStorageSettings),
 		newOpenPanelCommand("system-settings", "Open System Settings", protocol.PanelSystemSettings),
 		&cobra.Command{Use: "app NAME", Short: "Open one of your most-used apps", Args: cobra.ExactArgs(1), RunE: openApp},
-		&cobra.Command{Use: "folder NAME", Short: "Open a folder shortcut, given by name or path", Args: cobra.ExactArgs(1), RunE: app.openFolder},
+		&cobra.Command{Use: "folder NAME", Short: "Open a folder shortcut, given by name or path", Args: cobra.ExactArgs(1), RunE: app.openDirectory},
 	)
 }
 
@@ -93,13 +93,13 @@ func openApp(command *cobra.Command, arguments []string) error {
 	return fmt.Errorf("%q is not among your most-used apps; `hostdeck-agent apps` lists them", name)
 }
 
-func (app *application) openFolder(command *cobra.Command, arguments []string) error {
+func (app *application) openDirectory(command *cobra.Command, arguments []string) error {
 	state, err := app.readState(command.Context())
 	if err != nil {
 		return err
 	}
 	name := filepath.Clean(strings.TrimSpace(arguments[0]))
-	for _, path := range state.Settings.FolderShortcuts {
+	for _, path := range state.Settings.LauncherDirectories {
 		if path == name || strings.EqualFold(filepath.Base(path), name) {
 			return desktop.OpenPath(command.Context(), path)
 		}

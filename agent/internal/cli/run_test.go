@@ -133,13 +133,13 @@ func TestGetFailsForUnavailableReading(t *testing.T) {
 
 func TestSettingsChangeOnlyWhatFlagsName(t *testing.T) {
 	runWithAndWithoutDaemon(t, func(t *testing.T, dataDirectory string) {
-		folder := t.TempDir()
+		directory := t.TempDir()
 		runCLI(t, dataDirectory, "settings", "--cloud-listing", "OFF")
-		runCLI(t, dataDirectory, "settings", "--add-folder", folder)
+		runCLI(t, dataDirectory, "settings", "--add-folder", directory)
 
 		current := decodeOutput[settings.Settings](t, runCLI(t, dataDirectory, "settings", "--json"))
 
-		assert.Equal(t, settings.Settings{CloudListing: false, FolderShortcuts: []string{folder}}, current)
+		assert.Equal(t, settings.Settings{CloudListing: false, LauncherDirectories: []string{directory}}, current)
 	})
 }
 

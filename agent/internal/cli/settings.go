@@ -65,8 +65,8 @@ func parseSettingsUpdate(command *cobra.Command) (settings.Update, error) {
 		parseFlag(command, "cloud-listing", parseSwitch, &update.CloudListing),
 		parseFlag(command, "remote-photos", parseSwitch, &update.RemotePhotos),
 		parseFlag(command, "wan-echo-url", keepText, &update.WANEchoURL),
-		parseFlag(command, "add-folder", resolvePath, &update.AddFolder),
-		parseFlag(command, "remove-folder", resolvePath, &update.RemoveFolder),
+		parseFlag(command, "add-folder", resolvePath, &update.AddDirectory),
+		parseFlag(command, "remove-folder", resolvePath, &update.RemoveDirectory),
 	)
 	return update, err
 }
@@ -89,7 +89,7 @@ func buildSettingsRows(current settings.Settings) [][]string {
 		{"Remote photos:", formatSwitch(current.RemotePhotos)},
 		{"WAN echo URL:", cmp.Or(current.WANEchoURL, unknownValue)},
 	}
-	for _, path := range current.FolderShortcuts {
+	for _, path := range current.LauncherDirectories {
 		rows = append(rows, []string{"Folder:", path})
 	}
 	return rows

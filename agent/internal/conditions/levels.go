@@ -40,7 +40,7 @@ func ClassifyMemoryPressure(pressure *protocol.MemPressure) Level {
 	if pressure == nil {
 		return LevelUnknown
 	}
-	return classify(*pressure == protocol.MemPressureCritical, *pressure == protocol.MemPressureNormal)
+	return selectLevel(*pressure == protocol.MemPressureCritical, *pressure == protocol.MemPressureNormal)
 }
 
 // ClassifyStorage is met when the startup disk is nearly full.
@@ -54,7 +54,7 @@ func ClassifyLowBattery(battery *protocol.Battery) Level {
 	if battery == nil {
 		return LevelUnknown
 	}
-	return classify(battery.Pct <= lowBatteryPct && !battery.Charging, battery.Pct > lowBatteryClearedPct)
+	return selectLevel(battery.Pct <= lowBatteryPct && !battery.Charging, battery.Pct > lowBatteryClearedPct)
 }
 
 // ClassifyBatteryDrain is met while the battery drains quickly.
@@ -62,7 +62,7 @@ func ClassifyBatteryDrain(battery *protocol.Battery) Level {
 	if battery == nil || battery.DrainPctPerHour == nil {
 		return LevelUnknown
 	}
-	return classify(*battery.DrainPctPerHour > drainPctPerHour, *battery.DrainPctPerHour < drainClearedPctPerHour)
+	return selectLevel(*battery.DrainPctPerHour > drainPctPerHour, *battery.DrainPctPerHour < drainClearedPctPerHour)
 }
 
 // ClassifyExternalPower is met while hasExternalPower equals expected.
@@ -70,7 +70,7 @@ func ClassifyExternalPower(hasExternalPower *bool, expected bool) Level {
 	if hasExternalPower == nil {
 		return LevelUnknown
 	}
-	return classify(*hasExternalPower == expected, *hasExternalPower != expected)
+	return selectLevel(*hasExternalPower == expected, *hasExternalPower != expected)
 }
 
 // ClassifyIdle is met after ten minutes without keyboard or pointer input.
@@ -78,17 +78,17 @@ func ClassifyIdle(idleTime *time.Duration) Level {
 	if idleTime == nil {
 		return LevelUnknown
 	}
-	return classify(*idleTime >= idleThreshold, *idleTime < idleThreshold)
+	return selectLevel(*idleTime >= idleThreshold, *idleTime < idleThreshold)
 }
 
 func classifyPercent(valuePct *float64, thresholdPct, hysteresisPct int) Level {
 	if valuePct == nil {
 		return LevelUnknown
 	}
-	return classify(*valuePct >= float64(thresholdPct), *valuePct < float64(thresholdPct-hysteresisPct))
+	return selectLevel(*valuePct >= float64(thresholdPct), *valuePct < float64(thresholdPct-hysteresisPct))
 }
 
-func classify(isMet, isCleared bool) Level {
+func selectLevel(isMet, isCleared bool) Level {
 	switch {
 	case isMet:
 		return LevelMet

@@ -34,25 +34,25 @@ func NewClient(dataDirectory string) *Client {
 }
 
 func (c *Client) GetState(ctx context.Context) (State, error) {
-	return call[State, empty](ctx, c, methodGetState, empty{}, nil)
+	return callMethod[State, empty](ctx, c, methodGetState, empty{}, nil)
 }
 
 func (c *Client) WatchState(ctx context.Context, onState func(State)) error {
-	_, err := call[empty](ctx, c, methodWatchState, empty{}, onState)
+	_, err := callMethod[empty](ctx, c, methodWatchState, empty{}, onState)
 	return err
 }
 
 func (c *Client) UpdateSettings(ctx context.Context, update settings.Update) (settings.Settings, error) {
-	return call[settings.Settings, empty](ctx, c, methodUpdateSettings, update, nil)
+	return callMethod[settings.Settings, empty](ctx, c, methodUpdateSettings, update, nil)
 }
 
 func (c *Client) Unpair(ctx context.Context, force bool) error {
-	_, err := call[empty, empty](ctx, c, methodUnpair, force, nil)
+	_, err := callMethod[empty, empty](ctx, c, methodUnpair, force, nil)
 	return err
 }
 
 func (c *Client) Shutdown(ctx context.Context) error {
-	_, err := call[empty, empty](ctx, c, methodShutdown, empty{}, nil)
+	_, err := callMethod[empty, empty](ctx, c, methodShutdown, empty{}, nil)
 	if errors.Is(err, ErrDaemonStopped) {
 		return nil
 	}
@@ -60,41 +60,41 @@ func (c *Client) Shutdown(ctx context.Context) error {
 }
 
 func (c *Client) ImportScript(ctx context.Context, request scripts.ImportRequest) (scripts.ImportResult, error) {
-	return call[scripts.ImportResult, empty](ctx, c, methodImportScript, request, nil)
+	return callMethod[scripts.ImportResult, empty](ctx, c, methodImportScript, request, nil)
 }
 
 func (c *Client) RemoveScript(ctx context.Context, script string) (scripts.Script, error) {
-	return call[scripts.Script, empty](ctx, c, methodRemoveScript, script, nil)
+	return callMethod[scripts.Script, empty](ctx, c, methodRemoveScript, script, nil)
 }
 
 func (c *Client) RunScript(ctx context.Context, script string, onProgress func(protocol.RunReport)) (protocol.RunReport, error) {
-	return call[protocol.RunReport](ctx, c, methodRunScript, script, onProgress)
+	return callMethod[protocol.RunReport](ctx, c, methodRunScript, script, onProgress)
 }
 
 func (c *Client) StopScript(ctx context.Context, script string) error {
-	_, err := call[empty, empty](ctx, c, methodStopScript, script, nil)
+	_, err := callMethod[empty, empty](ctx, c, methodStopScript, script, nil)
 	return err
 }
 
 func (c *Client) RunTest(ctx context.Context, test protocol.TestCommand, onProgress func(protocol.TestMeasurements)) (protocol.TestMeasurements, error) {
-	return call[protocol.TestMeasurements](ctx, c, methodRunTest, test, onProgress)
+	return callMethod[protocol.TestMeasurements](ctx, c, methodRunTest, test, onProgress)
 }
 
 func (c *Client) StopTest(ctx context.Context) error {
-	_, err := call[empty, empty](ctx, c, methodStopTest, empty{}, nil)
+	_, err := callMethod[empty, empty](ctx, c, methodStopTest, empty{}, nil)
 	return err
 }
 
 func (c *Client) ListPeers(ctx context.Context) ([]protocol.PeerMachine, error) {
-	return call[[]protocol.PeerMachine, empty](ctx, c, methodListPeers, empty{}, nil)
+	return callMethod[[]protocol.PeerMachine, empty](ctx, c, methodListPeers, empty{}, nil)
 }
 
 func (c *Client) RequestPhoto(ctx context.Context, machine string) (protocol.Photo, error) {
-	return call[protocol.Photo, empty](ctx, c, methodRequestPhoto, machine, nil)
+	return callMethod[protocol.Photo, empty](ctx, c, methodRequestPhoto, machine, nil)
 }
 
-// call sends one request and reads responses until the final one. onProgress may be nil.
-func call[Result, Progress any](ctx context.Context, client *Client, method string, argument any, onProgress func(Progress)) (Result, error) {
+// callMethod sends one request and reads responses until the final one. onProgress may be nil.
+func callMethod[Result, Progress any](ctx context.Context, client *Client, method string, argument any, onProgress func(Progress)) (Result, error) {
 	var result Result
 	encodedArgument, err := json.Marshal(argument)
 	if err != nil {

@@ -91,7 +91,7 @@ func serveConnection(ctx context.Context, connection net.Conn, service Service) 
 			cancel()
 		}
 	}
-	result, err := dispatch(ctx, service, received, func(progress any) { send("progress", progress) })
+	result, err := dispatchRequest(ctx, service, received, func(progress any) { send("progress", progress) })
 	if err != nil {
 		send("error", err.Error())
 		return
@@ -99,30 +99,30 @@ func serveConnection(ctx context.Context, connection net.Conn, service Service) 
 	send("result", result)
 }
 
-func dispatch(ctx context.Context, service Service, received request, sendProgress func(any)) (any, error) {
+func dispatchRequest(ctx context.Context, service Service, received request, sendProgress func(any)) (any, error) {
 	switch received.Method {
 	case methodGetState:
 		return service.GetState(ctx)
 	case methodWatchState:
 		return empty{}, service.WatchState(ctx, func(state State) { sendProgress(state) })
 	case methodUpdateSettings:
-		return invoke(ctx, received, service.UpdateSettings)
+		return invokeMethod(ctx, received, service.UpdateSettings)
 	case methodUnpair:
-		return invoke(ctx, received, withEmptyResult(service.Unpair))
+		return invokeMethod(ctx, received, withEmptyResult(service.Unpair))
 	case methodShutdown:
 		return empty{}, service.Shutdown(ctx)
 	case methodImportScript:
-		return invoke(ctx, received, service.ImportScript)
+		return invokeMethod(ctx, received, service.ImportScript)
 	case methodRemoveScript:
-		return invoke(ctx, received, service.RemoveScript)
+		return invokeMethod(ctx, received, service.RemoveScript)
 	case methodRunScript:
-		return invoke(ctx, received, func(ctx context.Context, script string) (protocol.RunReport, error) {
+		return invokeMethod(ctx, received, func(ctx context.Context, script string) (protocol.RunReport, error) {
 			return service.RunScript(ctx, script, func(report protocol.RunReport) { sendProgress(report) })
 		})
 	case methodStopScript:
-		return invoke(ctx, received, withEmptyResult(service.StopScript))
+		return invokeMethod(ctx, received, withEmptyResult(service.StopScript))
 	case methodRunTest:
-		return invoke(ctx, received, func(ctx context.Context, test protocol.TestCommand) (protocol.TestMeasurements, error) {
+		return invokeMethod(ctx, received, func(ctx context.Context, test protocol.TestCommand) (protocol.TestMeasurements, error) {
 			return service.RunTest(ctx, test, func(measurements protocol.TestMeasurements) { sendProgress(measurements) })
 		})
 	case methodStopTest:
@@ -130,13 +130,13 @@ func dispatch(ctx context.Context, service Service, received request, sendProgre
 	case methodListPeers:
 		return service.ListPeers(ctx)
 	case methodRequestPhoto:
-		return invoke(ctx, received, service.RequestPhoto)
+		return invokeMethod(ctx, received, service.RequestPhoto)
 	default:
 		return nil, fmt.Errorf("the running agent is older than this command (%s); restart it", received.Method)
 	}
 }
 
-func invoke[Argument, Result any](ctx context.Context, received request, method func(context.Context, Argument) (Result, error)) (any, error) {
+func invokeMethod[Argument, Result any](ctx context.Context, received request, method func(context.Context, Argument) (Result, error)) (any, error) {
 	var argument Argument
 	if err := json.Unmarshal(received.Argument, &argument); err != nil {
 		return nil, fmt.Errorf("decode the argument of %s: %w", received.Method, err)

@@ -23,7 +23,7 @@ func TestInstallAddsEmbeddedExample(t *testing.T) {
 	assert.Equal(t, protocol.TriggerManual, items[0].Settings.Trigger)
 }
 
-func TestWhatThisReleaseLacksIsAgentTooOld(t *testing.T) {
+func TestUnknownCommandFailsAsAgentTooOld(t *testing.T) {
 	t.Parallel()
 	f := startConnected(t)
 

@@ -64,9 +64,9 @@ func (j *Journal) getOrCreate(id string) Entry {
 	return Entry{ID: id, Sequence: j.lastSequence}
 }
 
-// put stores entry in memory and on disk, and flushes it after flushDelay. An entry lost to a power
+// storeEntry stores entry in memory and on disk, and flushes it after flushDelay. An entry lost to a power
 // failure cannot start a command twice: the server fails a running command that hello does not list.
-func (j *Journal) put(entry Entry) error {
+func (j *Journal) storeEntry(entry Entry) error {
 	j.entries[entry.ID] = entry
 	if err := statefile.SaveUnflushed(j.getPath(entry.ID), entryVersion, entry); err != nil {
 		slog.Error("Cannot write the journal", "error", err)
@@ -78,7 +78,7 @@ func (j *Journal) put(entry Entry) error {
 	return nil
 }
 
-func (j *Journal) remove(id string) {
+func (j *Journal) removeEntry(id string) {
 	delete(j.entries, id)
 	if err := os.Remove(j.getPath(id)); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		slog.Error("Cannot delete a journal entry", "error", err)
@@ -89,7 +89,7 @@ func (j *Journal) dropOldestFinished() {
 	for _, entry := range j.sortEntries() {
 		if entry.Finished {
 			slog.Warn("The journal is full, so its oldest report is dropped", "id", entry.ID)
-			j.remove(entry.ID)
+			j.removeEntry(entry.ID)
 			return
 		}
 	}

@@ -63,7 +63,7 @@ func Open(dataDirectory string, send func(protocol.AgentMessage)) (*Journal, err
 	for _, file := range files {
 		switch path := filepath.Join(journal.directory, file.Name()); filepath.Ext(path) {
 		case entryExtension:
-			err = journal.load(path)
+			err = journal.loadEntry(path)
 		case statefile.TemporaryExtension: // The agent was killed during a write.
 			err = os.Remove(path)
 		}
@@ -74,7 +74,7 @@ func Open(dataDirectory string, send func(protocol.AgentMessage)) (*Journal, err
 	return journal, nil
 }
 
-func (j *Journal) load(path string) error {
+func (j *Journal) loadEntry(path string) error {
 	var entry Entry
 	if err := statefile.Load(path, entryVersion, &entry); err != nil && !errors.Is(err, statefile.ErrDamaged) {
 		return err
@@ -95,7 +95,7 @@ func (j *Journal) Begin(id string, interruptedReport protocol.AgentMessage) erro
 	defer j.mutex.Unlock()
 	entry := j.getOrCreate(id)
 	entry.Report = interruptedReport
-	return j.put(entry)
+	return j.storeEntry(entry)
 }
 
 // RecordProgress replaces the interruptedReport of Begin and notes the script's process group.
@@ -105,7 +105,7 @@ func (j *Journal) RecordProgress(id string, interruptedReport protocol.AgentMess
 	entry := j.getOrCreate(id)
 	entry.Report, entry.Group = interruptedReport, &group
 	// The work has started; GetProblem reports a failure.
-	_ = j.put(entry)
+	_ = j.storeEntry(entry)
 }
 
 // Finish records and sends the final report of id, with or without an earlier Begin.
@@ -115,7 +115,7 @@ func (j *Journal) Finish(id string, report protocol.AgentMessage) {
 	entry := j.getOrCreate(id)
 	entry.Finished, entry.Report, entry.Group = true, report, nil
 	// On a full disk the report stays in memory; GetProblem reports the failure.
-	_ = j.put(entry)
+	_ = j.storeEntry(entry)
 	j.send(report)
 	if len(j.entries) > MaxEntryCount {
 		j.dropOldestFinished()
@@ -127,7 +127,7 @@ func (j *Journal) Acknowledge(id string) {
 	j.mutex.Lock()
 	defer j.mutex.Unlock()
 	if j.entries[id].Finished {
-		j.remove(id)
+		j.removeEntry(id)
 	}
 }
 

@@ -13,7 +13,7 @@ import (
 	"hostdeck/server/protocol"
 )
 
-func (c *Controller) dispatch(ctx context.Context, action Action) error {
+func (c *Controller) dispatchAction(ctx context.Context, action Action) error {
 	switch action.Kind {
 	case ActionCopy:
 		return desktop.CopyText(ctx, action.Argument)
@@ -41,10 +41,10 @@ func (c *Controller) dispatch(ctx context.Context, action Action) error {
 		return c.runTest(ctx, protocol.TestType(action.Argument))
 	case ActionStopTest:
 		return c.options.Service.StopTest(ctx)
-	case ActionAddFolder:
-		return c.addFolder(ctx)
-	case ActionRemoveFolder:
-		return c.updateSettings(ctx, settings.Update{RemoveFolder: &action.Argument})
+	case ActionAddDirectory:
+		return c.addDirectory(ctx)
+	case ActionRemoveDirectory:
+		return c.updateSettings(ctx, settings.Update{RemoveDirectory: &action.Argument})
 	case ActionSetServerAddress:
 		return c.askServerAddress(ctx)
 	case ActionToggleCloudListing:
@@ -56,7 +56,7 @@ func (c *Controller) dispatch(ctx context.Context, action Action) error {
 	case ActionUnpair:
 		return c.unpair(ctx)
 	case ActionStartDaemon:
-		c.update(func() { c.startDeadline = c.options.Clock.Now().Add(daemonStartTimeout) })
+		c.updateAndRender(func() { c.startDeadline = c.options.Clock.Now().Add(daemonStartTimeout) })
 		return c.options.Autostart.StartDaemon(ctx)
 	case ActionQuit:
 		return c.quit(ctx)
@@ -77,12 +77,12 @@ func (c *Controller) requestPhoto(ctx context.Context, machineID string) error {
 	return desktop.ShowNotification(ctx, "Photo requested", "It will appear under Photos in the Hostdeck app.")
 }
 
-func (c *Controller) addFolder(ctx context.Context) error {
+func (c *Controller) addDirectory(ctx context.Context) error {
 	path, err := desktop.ChooseDirectory(ctx, "Choose a folder for the Hostdeck menu.")
 	if err != nil {
 		return err
 	}
-	return c.updateSettings(ctx, settings.Update{AddFolder: &path})
+	return c.updateSettings(ctx, settings.Update{AddDirectory: &path})
 }
 
 // askServerAddress repeats the dialog, with the reason and the typed text, until the daemon accepts it.
@@ -106,7 +106,7 @@ func (c *Controller) askServerAddress(ctx context.Context) error {
 }
 
 func (c *Controller) toggleAutostart() error {
-	defer c.update(func() {})
+	defer c.updateAndRender(func() {})
 	if c.options.Autostart.IsEnabled() {
 		return c.options.Autostart.Disable()
 	}

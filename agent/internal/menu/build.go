@@ -124,18 +124,18 @@ func buildLauncher(input Input) []Item {
 		),
 	}
 	if input.State.Connection != control.ConnectionStopped {
-		items = append(items, buildFolders(input.State.Settings.FolderShortcuts))
+		items = append(items, buildDirectories(input.State.Settings.LauncherDirectories))
 	}
 	return append(items, newButton("Hide Other Apps on This Display", ActionHideOtherApps, ""))
 }
 
-func buildFolders(paths []string) Item {
+func buildDirectories(paths []string) Item {
 	var openItems, removeItems []Item
 	for _, path := range paths {
 		openItems = append(openItems, newButton(filepath.Base(path), ActionOpenPath, path))
-		removeItems = append(removeItems, newButton(path, ActionRemoveFolder, path))
+		removeItems = append(removeItems, newButton(path, ActionRemoveDirectory, path))
 	}
-	editItems := []Item{newButton("Add a Folder…", ActionAddFolder, ""), newSubmenu("Remove from This List", removeItems...)}
+	editItems := []Item{newButton("Add a Folder…", ActionAddDirectory, ""), newSubmenu("Remove from This List", removeItems...)}
 	return newSubmenu("Folders", joinSections(openItems, editItems)...)
 }
 

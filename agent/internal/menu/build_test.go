@@ -39,7 +39,7 @@ func newPairedState() control.State {
 			ID: "studio", Name: "Studio", Online: true, WanIP: new("203.0.113.7"), LanIP: new("192.168.1.20"),
 			VncAvailable: true, PhotosEnabled: true,
 		}},
-		Settings: settings.Settings{ServerURL: "https://old.example.com", CloudListing: true, FolderShortcuts: []string{"/Users/ada/Projects"}},
+		Settings: settings.Settings{ServerURL: "https://old.example.com", CloudListing: true, LauncherDirectories: []string{"/Users/ada/Projects"}},
 	}
 }
 

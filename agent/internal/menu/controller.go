@@ -69,7 +69,7 @@ func (c *Controller) Run(ctx context.Context) {
 	for {
 		// Every way for the watch to end means that no daemon answers.
 		_ = c.options.Service.WatchState(ctx, func(state control.State) {
-			c.update(func() { c.state, c.startDeadline = state, time.Time{} })
+			c.updateAndRender(func() { c.state, c.startDeadline = state, time.Time{} })
 			if isFirstState && state.Connection == control.ConnectionNoServer {
 				background.Go(func() { c.Perform(ctx, Action{Kind: ActionSetServerAddress}) })
 			}
@@ -78,15 +78,15 @@ func (c *Controller) Run(ctx context.Context) {
 		if ctx.Err() != nil {
 			return
 		}
-		c.update(func() { c.state = control.State{Connection: control.ConnectionStopped} })
-		c.waitFor(ctx, reconnectInterval)
+		c.updateAndRender(func() { c.state = control.State{Connection: control.ConnectionStopped} })
+		c.sleep(ctx, reconnectInterval)
 	}
 }
 
 // Perform runs action to its end, which can take as long as a dialog, script or test. It shows a
 // failure to the user.
 func (c *Controller) Perform(ctx context.Context, action Action) {
-	err := c.dispatch(ctx, action)
+	err := c.dispatchAction(ctx, action)
 	if err == nil || errors.Is(err, desktop.ErrCancelled) || ctx.Err() != nil {
 		return
 	}
@@ -100,21 +100,21 @@ func (c *Controller) refreshAppsPeriodically(ctx context.Context) {
 		if apps, err := desktop.ListMostUsedApps(ctx); err != nil {
 			slog.Warn("Most-used apps are unavailable", "error", err)
 		} else {
-			c.update(func() { c.apps = apps })
+			c.updateAndRender(func() { c.apps = apps })
 		}
-		c.waitFor(ctx, appRefreshInterval)
+		c.sleep(ctx, appRefreshInterval)
 	}
 }
 
-func (c *Controller) waitFor(ctx context.Context, duration time.Duration) {
+func (c *Controller) sleep(ctx context.Context, duration time.Duration) {
 	select {
 	case <-ctx.Done():
 	case <-c.options.Clock.After(duration):
 	}
 }
 
-// update applies change under the mutex and renders the result.
-func (c *Controller) update(change func()) {
+// updateAndRender applies change under the mutex and renders the result.
+func (c *Controller) updateAndRender(change func()) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	change()

@@ -20,8 +20,8 @@ const (
 	ActionImportShortcut
 	ActionRunTest // A protocol.TestType.
 	ActionStopTest
-	ActionAddFolder
-	ActionRemoveFolder // The path.
+	ActionAddDirectory
+	ActionRemoveDirectory // The path.
 	ActionSetServerAddress
 	ActionToggleCloudListing
 	ActionToggleRemotePhotos

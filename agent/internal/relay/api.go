@@ -66,18 +66,18 @@ type API struct {
 
 // ListPeers returns the owner's other machines.
 func (a API) ListPeers(ctx context.Context) ([]protocol.PeerMachine, error) {
-	list, err := call[protocol.PeerMachineList](ctx, a, http.MethodGet, "/agent/machines", nil)
+	list, err := callJSON[protocol.PeerMachineList](ctx, a, http.MethodGet, "/agent/machines", nil)
 	return list.Items, err
 }
 
 // RequestPeerPhoto queues a photo on another machine of the owner.
 func (a API) RequestPeerPhoto(ctx context.Context, machineID string) (protocol.Photo, error) {
-	return call[protocol.Photo](ctx, a, http.MethodPost, "/agent/machines/"+url.PathEscape(machineID)+"/photo", nil)
+	return callJSON[protocol.Photo](ctx, a, http.MethodPost, "/agent/machines/"+url.PathEscape(machineID)+"/photo", nil)
 }
 
 // StartTest queues a test on this machine, which then arrives as a command.
 func (a API) StartTest(ctx context.Context, request protocol.StartTestRequest) (protocol.TestReport, error) {
-	return call[protocol.TestReport](ctx, a, http.MethodPost, "/agent/tests", request)
+	return callJSON[protocol.TestReport](ctx, a, http.MethodPost, "/agent/tests", request)
 }
 
 // UploadPhoto stores the image of a running photo command.
@@ -96,24 +96,24 @@ func (a API) UploadPhoto(ctx context.Context, commandID string, jpeg []byte) err
 	}
 	ctx, cancel := context.WithTimeout(ctx, uploadTimeout)
 	defer cancel()
-	return a.do(ctx, http.MethodPut, "/agent/photos/"+url.PathEscape(commandID), form.FormDataContentType(), &body, nil)
+	return a.sendRequest(ctx, http.MethodPut, "/agent/photos/"+url.PathEscape(commandID), form.FormDataContentType(), &body, nil)
 }
 
 func (a API) createPairing(ctx context.Context, info protocol.MachineInfo) (protocol.PairingTicket, error) {
-	return call[protocol.PairingTicket](ctx, a, http.MethodPost, "/agent/pairings", info)
+	return callJSON[protocol.PairingTicket](ctx, a, http.MethodPost, "/agent/pairings", info)
 }
 
 func (a API) getPairingStatus(ctx context.Context) (protocol.PairingStatus, error) {
-	return call[protocol.PairingStatus](ctx, a, http.MethodGet, "/agent/pairing", nil)
+	return callJSON[protocol.PairingStatus](ctx, a, http.MethodGet, "/agent/pairing", nil)
 }
 
 func (a API) deleteMachine(ctx context.Context) error {
-	_, err := call[struct{}](ctx, a, http.MethodDelete, "/agent/pairing", nil)
+	_, err := callJSON[struct{}](ctx, a, http.MethodDelete, "/agent/pairing", nil)
 	return err
 }
 
-// call sends requestBody as JSON unless it is nil.
-func call[Result any](ctx context.Context, api API, method, path string, requestBody any) (Result, error) {
+// callJSON sends requestBody as JSON unless it is nil.
+func callJSON[Result any](ctx context.Context, api API, method, path string, requestBody any) (Result, error) {
 	var result Result
 	var body bytes.Buffer
 	contentType := ""
@@ -125,11 +125,11 @@ func call[Result any](ctx context.Context, api API, method, path string, request
 	}
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
-	err := api.do(ctx, method, path, contentType, &body, &result)
+	err := api.sendRequest(ctx, method, path, contentType, &body, &result)
 	return result, err
 }
 
-func (a API) do(ctx context.Context, method, path, contentType string, body io.Reader, result any) error {
+func (a API) sendRequest(ctx context.Context, method, path, contentType string, body io.Reader, result any) error {
 	request, err := http.NewRequestWithContext(ctx, method, a.ServerURL+path, body)
 	if err != nil {
 		return err

@@ -86,8 +86,8 @@ func (s *CredentialStore) setOwner(token string, owner protocol.PairingOwner) er
 	return statefile.Save(s.path, credentialVersion, s.credential)
 }
 
-// forget deletes the credential with token, if that is still the stored one.
-func (s *CredentialStore) forget(token string) error {
+// deleteByToken deletes the credential with token, if that is still the stored one.
+func (s *CredentialStore) deleteByToken(token string) error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.credential.Ticket.Token != token {

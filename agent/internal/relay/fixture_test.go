@@ -20,7 +20,7 @@ var fastTiming = relay.Timing{
 	PairingPollInterval: 5 * time.Millisecond,
 	FirstRetryDelay:     5 * time.Millisecond,
 	MaxRetryDelay:       20 * time.Millisecond,
-	SilenceTimeout:      time.Hour,
+	ReadTimeout:         time.Hour,
 }
 
 // fixture is a running link and its handler.

@@ -49,8 +49,8 @@ type Timing struct {
 	// Each retry delay is randomized by half in both directions, so agents do not return together.
 	FirstRetryDelay time.Duration
 	MaxRetryDelay   time.Duration
-	// SilenceTimeout closes a connection on which nothing, not even a ping, arrives.
-	SilenceTimeout time.Duration
+	// ReadTimeout closes a connection on which nothing, not even a ping, arrives.
+	ReadTimeout time.Duration
 }
 
 // DefaultTiming brings an agent back well within the 90 s after which it counts as offline.
@@ -58,7 +58,7 @@ var DefaultTiming = Timing{
 	PairingPollInterval: time.Second,
 	FirstRetryDelay:     time.Second,
 	MaxRetryDelay:       20 * time.Second,
-	SilenceTimeout:      60 * time.Second,
+	ReadTimeout:         60 * time.Second,
 }
 
 // Status is the state of the link.
@@ -158,7 +158,7 @@ func (l *Link) Unpair(ctx context.Context, force bool) error {
 		return fmt.Errorf("%w; try again later, or use `hostdeck-agent unpair --force` and delete the machine in the app", err)
 	}
 	defer l.Restart()
-	return l.credentials.forget(api.Token)
+	return l.credentials.deleteByToken(api.Token)
 }
 
 func (l *Link) keepConnected(ctx context.Context, serverURL string) {
@@ -166,7 +166,7 @@ func (l *Link) keepConnected(ctx context.Context, serverURL string) {
 	delays.InitialInterval, delays.MaxInterval = l.timing.FirstRetryDelay, l.timing.MaxRetryDelay
 	for {
 		startedAt := time.Now()
-		err := l.attempt(ctx, serverURL)
+		err := l.attemptConnection(ctx, serverURL)
 		if ctx.Err() != nil {
 			return
 		}
@@ -181,9 +181,9 @@ func (l *Link) keepConnected(ctx context.Context, serverURL string) {
 	}
 }
 
-// attempt pairs if necessary and serves one connection. It returns nil when the server has revoked
+// attemptConnection pairs if necessary and serves one connection. It returns nil when the server has revoked
 // the credential, so that the next attempt pairs again.
-func (l *Link) attempt(ctx context.Context, serverURL string) error {
+func (l *Link) attemptConnection(ctx context.Context, serverURL string) error {
 	credential, err := l.obtainCredential(ctx, serverURL)
 	if err == nil && credential.Owner == nil {
 		err = l.waitForOwner(ctx, credential)
@@ -195,7 +195,7 @@ func (l *Link) attempt(ctx context.Context, serverURL string) error {
 		return err
 	}
 	slog.Info("The pairing code has expired or the machine was deleted; requesting a new code")
-	return l.credentials.forget(credential.Ticket.Token)
+	return l.credentials.deleteByToken(credential.Ticket.Token)
 }
 
 func (l *Link) setStatus(status Status) {

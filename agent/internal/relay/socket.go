@@ -28,18 +28,18 @@ var dialer = websocket.Dialer{Proxy: http.ProxyFromEnvironment, HandshakeTimeout
 
 // socket is one WebSocket connection.
 type socket struct {
-	connection     *websocket.Conn
-	queue          chan *protocol.AgentMessage
-	silenceTimeout time.Duration
+	connection  *websocket.Conn
+	queue       chan *protocol.AgentMessage
+	readTimeout time.Duration
 }
 
 // serveConnection connects and passes messages both ways until the connection fails or ctx ends.
 func (l *Link) serveConnection(ctx context.Context, api API) error {
-	connection, err := dial(ctx, api)
+	connection, err := dialSocket(ctx, api)
 	if err != nil {
 		return err
 	}
-	current := &socket{connection, make(chan *protocol.AgentMessage, sendQueueLength), l.timing.SilenceTimeout}
+	current := &socket{connection, make(chan *protocol.AgentMessage, sendQueueLength), l.timing.ReadTimeout}
 
 	// The queue opens before hello is built, so a change in between is sent after hello, not lost.
 	l.setSocket(current)
@@ -79,7 +79,7 @@ func (l *Link) acceptWelcome(api API, owner protocol.PairingOwner) {
 	l.setStatus(Status{Connection: control.ConnectionConnected})
 }
 
-func dial(ctx context.Context, api API) (*websocket.Conn, error) {
+func dialSocket(ctx context.Context, api API) (*websocket.Conn, error) {
 	socketURL := "ws" + strings.TrimPrefix(api.ServerURL, "http") + "/agent/socket"
 	connection, response, err := dialer.DialContext(ctx, socketURL, api.buildHeader())
 	if response != nil {
@@ -105,7 +105,7 @@ func (s *socket) enqueue(message *protocol.AgentMessage) {
 }
 
 func (s *socket) readMessages(handle func(protocol.ServerMessage)) error {
-	extendDeadline := func() error { return s.connection.SetReadDeadline(time.Now().Add(s.silenceTimeout)) }
+	extendDeadline := func() error { return s.connection.SetReadDeadline(time.Now().Add(s.readTimeout)) }
 	sendPong := s.connection.PingHandler()
 	s.connection.SetPingHandler(func(data string) error { return errors.Join(extendDeadline(), sendPong(data)) })
 	s.connection.SetReadLimit(maxMessageBytes)

@@ -31,9 +31,9 @@ func TestLinkReconnectsAfterConnectionLoss(t *testing.T) {
 	f.waitForAck("a")
 }
 
-func TestSilentConnectionIsClosed(t *testing.T) {
+func TestConnectionIsClosedAfterReadTimeout(t *testing.T) {
 	server, timing := agenttest.NewServer(t), fastTiming
-	timing.SilenceTimeout = time.Second
+	timing.ReadTimeout = time.Second
 	startLink(t, t.TempDir(), server.URL, timing)
 	server.EnterCode()
 

@@ -145,7 +145,7 @@ func TestTerminateOrphanEndsWholeGroup(t *testing.T) {
 	waitUntilGone(t, childPID)
 }
 
-func TestTerminateOrphanSparesProcessWithReusedPID(t *testing.T) {
+func TestTerminateOrphanIgnoresProcessWithReusedPID(t *testing.T) {
 	process := startShell(t, "exec sleep 600")
 	earlierGroup := runner.Group{LeaderPID: process.Group.LeaderPID, StartedAt: time.Now().Add(-time.Hour)}
 

@@ -76,13 +76,13 @@ func (s *Service) Start(request Request) *Run {
 	run := &Run{id: report.ID, report: report}
 	switch {
 	case !found:
-		s.finish(run, s.failStart(report, errScriptRemoved))
+		s.finishRun(run, s.failStart(report, errScriptRemoved))
 	case s.active[script.Key] != nil:
-		s.finish(run, endUnstartedReport(report, protocol.EndReasonSkippedOverlap, "", s.options.Clock.Now()))
+		s.finishRun(run, endUnstartedReport(report, protocol.EndReasonSkippedOverlap, "", s.options.Clock.Now()))
 	case s.ctx.Err() != nil:
-		s.finish(run, endUnstartedReport(report, protocol.EndReasonInterrupted, "", s.options.Clock.Now()))
+		s.finishRun(run, endUnstartedReport(report, protocol.EndReasonInterrupted, "", s.options.Clock.Now()))
 	default:
-		s.begin(run, script, request.Environment)
+		s.beginRun(run, script, request.Environment)
 	}
 	return run
 }
@@ -156,11 +156,11 @@ func (s *Service) newReport(request Request, script scripts.Script) protocol.Run
 	}
 }
 
-// begin needs s.mutex.
-func (s *Service) begin(run *Run, script scripts.Script, environment []string) {
+// beginRun needs s.mutex.
+func (s *Service) beginRun(run *Run, script scripts.Script, environment []string) {
 	report := run.GetReport()
 	if err := s.options.Journal.Begin(run.id, s.buildInterruptedMessage(report)); err != nil {
-		s.finish(run, s.failStart(report, err))
+		s.finishRun(run, s.failStart(report, err))
 		return
 	}
 	ctx, cancel := context.WithCancelCause(s.ctx)
@@ -174,16 +174,16 @@ func (s *Service) begin(run *Run, script scripts.Script, environment []string) {
 
 	s.executions.Go(func() {
 		defer cancel(nil)
-		finalReport := s.execute(ctx, run, script, environment)
+		finalReport := s.executeScript(ctx, run, script, environment)
 		s.mutex.Lock()
 		defer s.mutex.Unlock()
 		delete(s.active, script.Key)
-		s.finish(run, finalReport)
+		s.finishRun(run, finalReport)
 		s.options.OnChange()
 	})
 }
 
-func (s *Service) execute(ctx context.Context, run *Run, script scripts.Script, environment []string) protocol.RunReport {
+func (s *Service) executeScript(ctx context.Context, run *Run, script scripts.Script, environment []string) protocol.RunReport {
 	report := run.GetReport()
 	// The server has its own record of a run from a phone; a local run has only the journal.
 	if report.Source != protocol.RunSourcePhone {
@@ -225,7 +225,7 @@ func (s *Service) buildInterruptedMessage(report protocol.RunReport) protocol.Ag
 	return protocol.AgentMessage{Run: new(endReport(report, protocol.EndReasonInterrupted, s.options.Clock.Now()))}
 }
 
-func (s *Service) finish(run *Run, report protocol.RunReport) {
+func (s *Service) finishRun(run *Run, report protocol.RunReport) {
 	s.options.Journal.Finish(report.ID, protocol.AgentMessage{Run: &report})
 	// A run that was started at the computer shows its result there.
 	if report.Source != protocol.RunSourceComputer {

@@ -52,8 +52,8 @@ func (b *batch) newReport(script scripts.Script, occurrence schedule.Occurrence,
 	}
 }
 
-// commit saves the cursors before any run starts, so that no restart can repeat an occurrence.
-func (s *Scheduler) commit(work batch) {
+// commitBatch saves the cursors before any run starts, so that no restart can repeat an occurrence.
+func (s *Scheduler) commitBatch(work batch) {
 	s.state.Unconfirmed = slices.Concat(work.reports, work.starts)
 	saveErr := s.saveIfDirty()
 	if len(s.state.Unconfirmed) == 0 {

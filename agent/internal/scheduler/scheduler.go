@@ -67,7 +67,7 @@ func Open(dataDirectory string, runs Runs, logger *slog.Logger) (*Scheduler, err
 	if s.state.CursorsByScriptKey == nil {
 		s.state.CursorsByScriptKey = map[string]*cursor{}
 	}
-	maps.DeleteFunc(s.state.CursorsByScriptKey, func(_ string, position *cursor) bool { return position == nil })
+	maps.DeleteFunc(s.state.CursorsByScriptKey, func(_ string, scriptCursor *cursor) bool { return scriptCursor == nil })
 	return s, nil
 }
 
@@ -83,39 +83,39 @@ func (s *Scheduler) Check(allScripts []scripts.Script, now time.Time, location *
 
 	delay := MaxCheckInterval
 	for _, script := range allScripts {
-		position := s.advanceScript(script, location, &work)
-		if !position.Pending.IsZero() {
-			delay = min(delay, schedule.ResolveWallTime(position.Pending, location).Sub(now))
+		scriptCursor := s.advanceScript(script, location, &work)
+		if !scriptCursor.Pending.IsZero() {
+			delay = min(delay, schedule.ResolveWallTime(scriptCursor.Pending, location).Sub(now))
 		}
 	}
 	s.deleteCursorsOfRemovedScripts(allScripts)
 	s.lastCheckAt = now
-	s.commit(work)
+	s.commitBatch(work)
 	return delay
 }
 
 // advanceScript adds the script's due occurrences to work, and returns its updated cursor.
 func (s *Scheduler) advanceScript(script scripts.Script, location *time.Location, work *batch) *cursor {
-	position, found := s.state.CursorsByScriptKey[script.Key]
+	scriptCursor, found := s.state.CursorsByScriptKey[script.Key]
 	if !found {
-		position = &cursor{}
-		s.state.CursorsByScriptKey[script.Key] = position
+		scriptCursor = &cursor{}
+		s.state.CursorsByScriptKey[script.Key] = scriptCursor
 	}
 	// Without a gap since the last check, a past occurrence comes from a time zone change: the wall
 	// clock has only now reached it.
 	wasAwake := work.now.Sub(s.lastCheckAt).Abs() <= maxLateness
 	isOnTime := func(at time.Time) bool { return wasAwake || work.now.Sub(at) <= maxLateness }
-	previousPending := position.Pending
-	due := position.advance(work.now, location, isOnTime)
+	previousPending := scriptCursor.Pending
+	due := scriptCursor.advance(work.now, location, isOnTime)
 
 	timeOfDay, weekdays := getActiveSchedule(script.Settings)
-	isEdited := timeOfDay != position.TimeOfDay || !slices.Equal(weekdays, position.Weekdays)
+	isEdited := timeOfDay != scriptCursor.TimeOfDay || !slices.Equal(weekdays, scriptCursor.Weekdays)
 	if isEdited {
-		position.reset(timeOfDay, weekdays, work.now, location)
+		scriptCursor.reset(timeOfDay, weekdays, work.now, location)
 	}
-	s.isDirty = s.isDirty || isEdited || !position.Pending.Equal(previousPending)
+	s.isDirty = s.isDirty || isEdited || !scriptCursor.Pending.Equal(previousPending)
 	if len(due) == 0 {
-		return position
+		return scriptCursor
 	}
 
 	missed, newest := due[:len(due)-1], due[len(due)-1]
@@ -123,14 +123,14 @@ func (s *Scheduler) advanceScript(script scripts.Script, location *time.Location
 	case isEdited, !isOnTime(newest.At) && script.Settings.MissedRunPolicy == protocol.MissedRunPolicySkip:
 		missed = due
 	case isOnTime(newest.At):
-		position.markFired(newest)
+		scriptCursor.markFired(newest)
 		work.addRun(script, newest, protocol.RunSourceSchedule)
 	default:
-		position.markFired(newest)
+		scriptCursor.markFired(newest)
 		work.addRun(script, newest, protocol.RunSourceCatchUp)
 	}
 	work.addMissed(script, missed)
-	return position
+	return scriptCursor
 }
 
 // getActiveSchedule returns empty values unless settings has an enabled time trigger.

@@ -22,21 +22,21 @@ var ErrTooManyScripts = fmt.Errorf("this computer already has %d scripts; remove
 // source again updates its script and keeps the settings, unless request.Name asks for another script.
 func (s *Store) Import(request ImportRequest) (ImportResult, error) {
 	if request.Shortcut != "" {
-		return s.store(newShortcutSource(request.Shortcut), normalizeName(request.Name))
+		return s.importSource(newShortcutSource(request.Shortcut), normalizeName(request.Name))
 	}
 	imported, err := readPathSource(request.Path)
 	if err != nil {
 		return ImportResult{}, err
 	}
-	return s.store(imported, normalizeName(request.Name))
+	return s.importSource(imported, normalizeName(request.Name))
 }
 
 // InstallExample imports an example of the embedded library, with the manual trigger.
 func (s *Store) InstallExample(example protocol.Example) (ImportResult, error) {
-	return s.store(newExampleSource(example), "")
+	return s.importSource(newExampleSource(example), "")
 }
 
-func (s *Store) store(imported source, requestedName string) (ImportResult, error) {
+func (s *Store) importSource(imported source, requestedName string) (ImportResult, error) {
 	s.writeMutex.Lock()
 	defer s.writeMutex.Unlock()
 
@@ -56,7 +56,7 @@ func (s *Store) store(imported source, requestedName string) (ImportResult, erro
 	if existing, found := s.findPreviousImport(imported.script, requestedName); found {
 		return ImportResult{Script: existing, Replaced: true}, replaceContent(stagedContent, s.GetContentPath(existing))
 	}
-	script, err := s.add(staging, imported.script, requestedName)
+	script, err := s.addScript(staging, imported.script, requestedName)
 	return ImportResult{Script: script}, err
 }
 
@@ -78,8 +78,8 @@ func (s *Store) findPreviousImport(imported Script, requestedName string) (previ
 	return previous, found
 }
 
-// add completes the staged script and renames it into the store, so it appears whole or not at all.
-func (s *Store) add(staging string, script Script, requestedName string) (Script, error) {
+// addScript completes the staged script and renames it into the store, so it appears whole or not at all.
+func (s *Store) addScript(staging string, script Script, requestedName string) (Script, error) {
 	if len(s.List()) >= protocol.MaxScriptCount {
 		return Script{}, ErrTooManyScripts
 	}
@@ -96,7 +96,7 @@ func (s *Store) add(staging string, script Script, requestedName string) (Script
 	if err := os.Rename(staging, filepath.Join(s.directory, script.Key)); err != nil {
 		return Script{}, err
 	}
-	s.put(script)
+	s.cacheScript(script)
 	s.changes.Notify()
 	return script, nil
 }

@@ -52,7 +52,7 @@ func Open(dataDirectory string) (*Store, error) {
 	}
 	for _, entry := range entries {
 		if entry.IsDir() && entry.Name() != stagingName {
-			if err := store.load(entry.Name()); err != nil {
+			if err := store.loadScript(entry.Name()); err != nil {
 				return nil, err
 			}
 		}
@@ -60,7 +60,7 @@ func Open(dataDirectory string) (*Store, error) {
 	return store, nil
 }
 
-func (s *Store) load(key string) error {
+func (s *Store) loadScript(key string) error {
 	script := Script{Settings: protocol.NewDefaultScriptSettings()}
 	err := statefile.Load(filepath.Join(s.directory, key, metadataFileName), metadataVersion, &script)
 	if err != nil && !errors.Is(err, statefile.ErrDamaged) {
@@ -184,7 +184,7 @@ func (s *Store) ApplySettings(updates []protocol.ScriptSettingsUpdate) error {
 		}
 		script.Settings = update.Settings
 		script.AppliedRevision = update.Revision
-		if err := s.save(script); err != nil {
+		if err := s.saveScript(script); err != nil {
 			return fmt.Errorf("cannot store the new settings of %q: %w", script.Name, err)
 		}
 	}
@@ -200,7 +200,7 @@ func (s *Store) ResetRevisions() error {
 			continue
 		}
 		script.AppliedRevision = 0
-		if err := s.save(script); err != nil {
+		if err := s.saveScript(script); err != nil {
 			return err
 		}
 	}
@@ -218,7 +218,7 @@ func (s *Store) Remove(key string) error {
 	if err := os.RemoveAll(staging); err != nil {
 		return err
 	}
-	// The rename makes the removal atomic: load would rebuild a script that is half deleted.
+	// The rename makes the removal atomic: loadScript would rebuild a script that is half deleted.
 	if err := os.Rename(filepath.Join(s.directory, key), staging); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		return err
 	}
@@ -231,11 +231,11 @@ func (s *Store) Remove(key string) error {
 	return os.RemoveAll(staging)
 }
 
-func (s *Store) save(script Script) error {
+func (s *Store) saveScript(script Script) error {
 	if err := saveMetadata(filepath.Join(s.directory, script.Key), script); err != nil {
 		return err
 	}
-	s.put(script)
+	s.cacheScript(script)
 	return nil
 }
 
@@ -243,7 +243,7 @@ func saveMetadata(scriptDirectory string, script Script) error {
 	return statefile.Save(filepath.Join(scriptDirectory, metadataFileName), metadataVersion, script)
 }
 
-func (s *Store) put(script Script) {
+func (s *Store) cacheScript(script Script) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.scripts[script.Key] = script

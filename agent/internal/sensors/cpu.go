@@ -8,7 +8,7 @@ import (
 
 const (
 	cpuHistoryLength = 60
-	maximumCoreCount = 512
+	maxCoreCount     = 512
 )
 
 // cpuLoad holds percentages.
@@ -49,7 +49,7 @@ func (t *cpuTracker) update(now time.Time, times []hardware.CPUTime) (cpuLoad, e
 	if !ok {
 		return cpuLoad{}, errNoBaseline
 	}
-	return cpuLoad{total: total, cores: cores[:min(len(cores), maximumCoreCount)], history: t.history}, nil
+	return cpuLoad{total: total, cores: cores[:min(len(cores), maxCoreCount)], history: t.history}, nil
 }
 
 // computeLoad fails if the core count changed or a busy counter wrapped.

@@ -8,9 +8,9 @@ import (
 const (
 	// tickTolerance keeps a tick that is slightly early from skipping a whole interval.
 	tickTolerance = 500 * time.Millisecond
-	// maximumGap is the longest time over which two readings are compared. A longer gap
+	// maxGap is the longest time over which two readings are compared. A longer gap
 	// means that the computer slept or the agent was suspended.
-	maximumGap = 90 * time.Second
+	maxGap = 90 * time.Second
 )
 
 var errNoBaseline = errors.New("no comparable earlier reading")
@@ -27,5 +27,5 @@ func isDue(previous, now time.Time, interval time.Duration) bool {
 
 // isComparable reports whether two readings that are elapsed apart yield a rate.
 func isComparable(elapsed time.Duration) bool {
-	return elapsed > 0 && elapsed <= maximumGap
+	return elapsed > 0 && elapsed <= maxGap
 }

@@ -6,8 +6,8 @@ import (
 	"hostdeck/agent/internal/sensors/hardware"
 )
 
-// maximumBytesPerSecond exceeds what any single disk or network adapter transfers.
-const maximumBytesPerSecond = 50e9
+// maxBytesPerSecond exceeds what any single disk or network adapter transfers.
+const maxBytesPerSecond = 50e9
 
 // transferRate holds bytes per second.
 type transferRate struct {
@@ -39,7 +39,7 @@ func (t *rateTracker) update(now time.Time, counters hardware.Counters) (transfe
 		}
 		read := float64(end.Read-start.Read) / elapsed.Seconds()
 		written := float64(end.Written-start.Written) / elapsed.Seconds()
-		if max(read, written) > maximumBytesPerSecond {
+		if max(read, written) > maxBytesPerSecond {
 			continue
 		}
 		sum.read += read

@@ -139,11 +139,11 @@ func (s *Sampler) collectReadings(ctx context.Context, isStartUp bool) {
 
 	// A memory alert names the largest app, which must then be current.
 	pressure := s.probes.pressure.getValue()
-	isMemoryShort := pressure != nil && *pressure != protocol.MemPressureNormal
+	isUnderMemoryPressure := pressure != nil && *pressure != protocol.MemPressureNormal
 
 	var pending []<-chan struct{}
 	for _, starter := range starters {
-		interval := starter.getInterval(s.isWatched.Load() || (isMemoryShort && starter == s.probes.apps))
+		interval := starter.getInterval(s.isWatched.Load() || (isUnderMemoryPressure && starter == s.probes.apps))
 		if isStartUp {
 			interval = baselineInterval
 		}

@@ -15,7 +15,7 @@ const (
 	gigabyte = 1e9
 	kilobit  = 1e3 / 8
 
-	maximumVolumeCount = 32
+	maxVolumeCount = 32
 )
 
 // GetSnapshot returns the latest readings. It performs no I/O.
@@ -81,7 +81,7 @@ func (s *Sampler) addStorage(snapshot *protocol.Snapshot) {
 	if volumes == nil {
 		return
 	}
-	for _, volume := range (*volumes)[:min(len(*volumes), maximumVolumeCount)] {
+	for _, volume := range (*volumes)[:min(len(*volumes), maxVolumeCount)] {
 		snapshot.Volumes = append(snapshot.Volumes, protocol.Volume{
 			Name:    volume.Name,
 			FreeGb:  convertBytes(volume.Free, gigabyte),

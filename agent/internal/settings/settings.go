@@ -21,8 +21,8 @@ type Settings struct {
 	RemotePhotos bool `json:"remotePhotos"`
 	// WANEchoURL answers with the caller's public address. It is empty when unused.
 	WANEchoURL string `json:"wanEchoUrl"`
-	// FolderShortcuts are the absolute paths that the launcher lists.
-	FolderShortcuts []string `json:"folderShortcuts"`
+	// LauncherDirectories are the absolute paths that the launcher lists.
+	LauncherDirectories []string `json:"folderShortcuts"`
 }
 
 // Update changes the fields that are set.
@@ -31,9 +31,9 @@ type Update struct {
 	CloudListing *bool   `json:"cloudListing,omitempty"`
 	RemotePhotos *bool   `json:"remotePhotos,omitempty"`
 	WANEchoURL   *string `json:"wanEchoUrl,omitempty"`
-	// AddFolder and RemoveFolder are absolute paths.
-	AddFolder    *string `json:"addFolder,omitempty"`
-	RemoveFolder *string `json:"removeFolder,omitempty"`
+	// AddDirectory and RemoveDirectory are absolute paths.
+	AddDirectory    *string `json:"addDirectory,omitempty"`
+	RemoveDirectory *string `json:"removeDirectory,omitempty"`
 }
 
 func (u Update) apply(settings Settings) (Settings, error) {
@@ -54,13 +54,13 @@ func (u Update) apply(settings Settings) (Settings, error) {
 			return settings, err
 		}
 	}
-	if u.AddFolder != nil {
-		if settings.FolderShortcuts, err = addFolder(settings.FolderShortcuts, *u.AddFolder); err != nil {
+	if u.AddDirectory != nil {
+		if settings.LauncherDirectories, err = addDirectory(settings.LauncherDirectories, *u.AddDirectory); err != nil {
 			return settings, err
 		}
 	}
-	if u.RemoveFolder != nil {
-		settings.FolderShortcuts, err = removeFolder(settings.FolderShortcuts, *u.RemoveFolder)
+	if u.RemoveDirectory != nil {
+		settings.LauncherDirectories, err = removeDirectory(settings.LauncherDirectories, *u.RemoveDirectory)
 	}
 	return settings, err
 }
@@ -113,21 +113,21 @@ func isLoopback(host string) bool {
 	return host == "localhost" || (err == nil && address.IsLoopback())
 }
 
-func addFolder(folders []string, path string) ([]string, error) {
+func addDirectory(directories []string, path string) ([]string, error) {
 	path = filepath.Clean(path)
 	if info, err := os.Stat(path); err != nil || !info.IsDir() || !filepath.IsAbs(path) {
 		return nil, fmt.Errorf("%s is not a folder", path)
 	}
-	if slices.Contains(folders, path) {
-		return folders, nil
+	if slices.Contains(directories, path) {
+		return directories, nil
 	}
-	return append(slices.Clone(folders), path), nil
+	return append(slices.Clone(directories), path), nil
 }
 
-func removeFolder(folders []string, path string) ([]string, error) {
-	index := slices.Index(folders, filepath.Clean(path))
+func removeDirectory(directories []string, path string) ([]string, error) {
+	index := slices.Index(directories, filepath.Clean(path))
 	if index < 0 {
 		return nil, fmt.Errorf("%s is not among the folder shortcuts", path)
 	}
-	return slices.Delete(slices.Clone(folders), index, index+1), nil
+	return slices.Delete(slices.Clone(directories), index, index+1), nil
 }

@@ -52,7 +52,7 @@ func TestNormalizeServerURLRefusesMalformedAddress(t *testing.T) {
 }
 
 func TestDefaultsListTheComputerWithoutPhotos(t *testing.T) {
-	expected := settings.Settings{CloudListing: true, RemotePhotos: false, FolderShortcuts: []string{}}
+	expected := settings.Settings{CloudListing: true, RemotePhotos: false, LauncherDirectories: []string{}}
 
 	assert.Equal(t, expected, openStore(t, t.TempDir()).Get())
 }
@@ -70,33 +70,33 @@ func TestUpdateSurvivesReopening(t *testing.T) {
 func TestInvalidUpdateChangesNothing(t *testing.T) {
 	store := openStore(t, t.TempDir())
 
-	_, err := store.Update(settings.Update{RemotePhotos: new(true), AddFolder: new("/absent")})
+	_, err := store.Update(settings.Update{RemotePhotos: new(true), AddDirectory: new("/absent")})
 
 	assert.EqualError(t, err, "/absent is not a folder")
 	assert.False(t, store.Get().RemotePhotos)
 }
 
-func TestFolderIsAddedOnce(t *testing.T) {
+func TestDirectoryIsAddedOnce(t *testing.T) {
 	store, directory := openStore(t, t.TempDir()), t.TempDir()
 
 	for _, path := range []string{directory, directory + "/"} {
-		_, err := store.Update(settings.Update{AddFolder: &path})
+		_, err := store.Update(settings.Update{AddDirectory: &path})
 		require.NoError(t, err)
 	}
 
-	assert.Equal(t, []string{directory}, store.Get().FolderShortcuts)
+	assert.Equal(t, []string{directory}, store.Get().LauncherDirectories)
 }
 
-func TestDeletedFolderCanBeRemoved(t *testing.T) {
+func TestDeletedDirectoryCanBeRemoved(t *testing.T) {
 	store, directory := openStore(t, t.TempDir()), t.TempDir()
-	_, err := store.Update(settings.Update{AddFolder: &directory})
+	_, err := store.Update(settings.Update{AddDirectory: &directory})
 	require.NoError(t, err)
 	require.NoError(t, os.Remove(directory))
 
-	updated, err := store.Update(settings.Update{RemoveFolder: &directory})
+	updated, err := store.Update(settings.Update{RemoveDirectory: &directory})
 
 	require.NoError(t, err)
-	assert.Empty(t, updated.FolderShortcuts)
+	assert.Empty(t, updated.LauncherDirectories)
 }
 
 func TestDamagedFileYieldsDefaultsAndProblem(t *testing.T) {

@@ -24,7 +24,7 @@ type Store struct {
 func Open(dataDirectory string) (*Store, error) {
 	store := &Store{
 		path:     filepath.Join(dataDirectory, "settings.json"),
-		settings: Settings{CloudListing: true, FolderShortcuts: []string{}},
+		settings: Settings{CloudListing: true, LauncherDirectories: []string{}},
 	}
 	err := statefile.Load(store.path, fileVersion, &store.settings)
 	if errors.Is(err, statefile.ErrDamaged) {
@@ -41,7 +41,7 @@ func Open(dataDirectory string) (*Store, error) {
 	return store, nil
 }
 
-// Get returns the current settings. The caller must not modify FolderShortcuts.
+// Get returns the current settings. The caller must not modify LauncherDirectories.
 func (s *Store) Get() Settings {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

@@ -51,12 +51,12 @@ func runServer(logger *slog.Logger) error {
 	}
 
 	clock := &offsetClock{Clock: clockwork.NewRealClock()}
-	standIns := newFeatureStandIns()
+	standIns := newStandIns()
 	server, err := app.New(ctx, app.Options{
 		Config:       settings,
 		Clock:        clock,
 		Logger:       logger,
-		Features:     standIns.options(logger),
+		Features:     standIns.getOptions(logger),
 		CheckOrigin:  func(*http.Request) bool { return true },
 		PasswordCost: bcrypt.MinCost,
 	})

@@ -31,19 +31,19 @@ func listEventNames(t *testing.T, phone *apitest.Phone) []string {
 }
 
 // causeEveryEvent acts as the owner and as the agent.
-func (s *scene) causeEveryEvent() {
-	s.sendSnapshot()
-	s.agent.ReportRun(apitest.NewRunReport(s.claimCommand(s.queueRun()), 0))
-	s.owner.Patch("/scripts/"+s.getScriptID(), map[string]bool{"enabled": false}).RequireStatus(http.StatusOK)
-	s.startSpeedTest()
-	s.takePhoto()
-	s.queueInstall()
-	s.createInvite()
-	s.owner.Delete("/photos/" + s.takePhoto()).RequireStatus(http.StatusNoContent)
-	s.agent.Send(protocol.AgentMessage{Scripts: &protocol.AgentScriptList{
+func (f *fixture) causeEveryEvent() {
+	f.sendSnapshot()
+	f.agent.ReportRun(apitest.NewRunReport(f.claimCommand(f.queueRun()), 0))
+	f.owner.Patch("/scripts/"+f.getScriptID(), map[string]bool{"enabled": false}).RequireStatus(http.StatusOK)
+	f.startSpeedTest()
+	f.takePhoto()
+	f.queueInstall()
+	f.createInvite()
+	f.owner.Delete("/photos/" + f.takePhoto()).RequireStatus(http.StatusNoContent)
+	f.agent.Send(protocol.AgentMessage{Scripts: &protocol.AgentScriptList{
 		Items: []protocol.AgentScript{apitest.NewScript("backup"), apitest.NewScript("report")},
 	}})
-	s.agent.ReportAlert(protocol.AlertTypeStorageLow, "12 GB left.")
+	f.agent.ReportAlert(protocol.AlertTypeStorageLow, "12 GB left.")
 }
 
 func TestEventsReachOnlyPermittedUsers(t *testing.T) {
@@ -56,24 +56,24 @@ func TestEventsReachOnlyPermittedUsers(t *testing.T) {
 		revokedGuest: nil,
 		stranger:     nil,
 	}
-	s := newScene(t, apitest.NewServer(t))
+	f := newFixture(t, apitest.NewServer(t))
 	clients := map[caller]*apitest.Client{}
 	for role := range expectedNames {
-		clients[role] = s.newClient(role)
+		clients[role] = f.newClient(role)
 	}
 	phones := map[caller]*apitest.Phone{}
 	for role, client := range clients {
 		phones[role] = client.OpenPhone()
-		phones[role].Watch(s.machine.ID)
+		phones[role].Watch(f.machine.ID)
 	}
-	s.agent.WaitForWatched(true)
+	f.agent.WaitForWatched(true)
 
-	s.causeEveryEvent()
+	f.causeEveryEvent()
 
 	for role, phone := range phones {
 		// A watch has no acknowledgment, so snapshots are repeated until each phone has had one.
 		apitest.WaitUntil(t, func() bool {
-			s.sendSnapshot()
+			f.sendSnapshot()
 			return len(listEventNames(t, phone)) >= len(expectedNames[role])
 		})
 	}

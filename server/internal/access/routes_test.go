@@ -47,15 +47,15 @@ func sendRequest(client *apitest.Client, operation operation, route route, id st
 	return client.Do(operation.method, path, body, "Content-Type", cmp.Or(route.contentType, "application/json"))
 }
 
-// checkRoute sends the request as each caller. A request that may have changed the scene is
+// checkRoute sends the request as each caller. A request that may have changed the fixture is
 // followed by a new one.
 func checkRoute(t *testing.T, server *apitest.Server, operation operation, route route) {
 	t.Helper()
-	var current *scene
+	var current *fixture
 	var id string
 	for role, expectedStatus := range route.policy {
 		if current == nil {
-			current = newScene(t, server)
+			current = newFixture(t, server)
 			if route.prepare != nil {
 				id = route.prepare(current)
 			}

@@ -38,7 +38,7 @@ var (
 type route struct {
 	policy policy
 	// prepare returns the id that replaces {id} in the path, the query and the body.
-	prepare func(*scene) string
+	prepare func(*fixture) string
 	query   string
 	body    string
 	// contentType is set for a body that is not JSON.
@@ -55,7 +55,7 @@ const (
 
 func buildRoutes(t *testing.T) map[string]route {
 	t.Helper()
-	machine, script := (*scene).getMachineID, (*scene).getScriptID
+	machine, script := (*fixture).getMachineID, (*fixture).getScriptID
 	imageForm, imageFormType := apitest.EncodeImageForm(t, apitest.NewJPEG(t, 1))
 	machineInfo, err := json.Marshal(apitest.NewMachineInfo())
 	require.NoError(t, err)
@@ -66,7 +66,7 @@ func buildRoutes(t *testing.T) map[string]route {
 		"getServerInfo":        {policy: public},
 		"getClientAddress":     {policy: public},
 		"signUp":               {policy: public, prepare: machine, body: `{"email":"{id}@example.com","password":"long enough","displayName":"Cy"}`},
-		"signIn":               {policy: public, prepare: (*scene).getOwnerEmail, body: `{"email":"{id}","password":"` + apitest.Password + `"}`},
+		"signIn":               {policy: public, prepare: (*fixture).getOwnerEmail, body: `{"email":"{id}","password":"` + apitest.Password + `"}`},
 		"requestPasswordReset": {policy: public, body: emailBody},
 		"resetPassword":        {policy: public, body: `{"email":"nobody@example.com","code":"0","newPassword":"long enough"}`, admittedStatus: 404},
 		"createPairing":        {policy: public, body: string(machineInfo)},
@@ -97,7 +97,7 @@ func buildRoutes(t *testing.T) map[string]route {
 		"renameMachine":      {policy: ownerOnly, prepare: machine, body: `{"name":"Office"}`},
 		"deleteMachine":      {policy: ownerOnly, prepare: machine},
 		"openPanel":          {policy: ownerOnly, prepare: machine, body: `{"panel":"system_settings"}`},
-		"getSnapshot":        {policy: canView, prepare: (*scene).sendSnapshot},
+		"getSnapshot":        {policy: canView, prepare: (*fixture).sendSnapshot},
 		"listAddressChanges": {policy: canView, prepare: machine},
 		"getMetricHistory":   {policy: canView, prepare: machine, query: "?metric=cpu&range=hour"},
 
@@ -108,26 +108,26 @@ func buildRoutes(t *testing.T) map[string]route {
 		"installExample": {policy: ownerOnly, prepare: machine, body: `{"exampleId":"` + examples.ListIDs()[0] + `"}`},
 		"runScript":      {policy: canRun, prepare: script},
 		"listRuns":       {policy: canViewOrRun, prepare: machine, query: "?machineId={id}"},
-		"getRun":         {policy: canViewOrRun, prepare: (*scene).queueRun},
-		"stopRun":        {policy: ownerOnly, prepare: (*scene).queueRun},
+		"getRun":         {policy: canViewOrRun, prepare: (*fixture).queueRun},
+		"stopRun":        {policy: ownerOnly, prepare: (*fixture).queueRun},
 		"deleteRuns":     {policy: ownerOnly, prepare: machine},
 
 		"startTest": {policy: ownerOnly, prepare: machine, body: `{"type":"ssd"}`},
 		"listTests": {policy: canView, prepare: machine},
-		"stopTest":  {policy: ownerOnly, prepare: (*scene).startSpeedTest},
+		"stopTest":  {policy: ownerOnly, prepare: (*fixture).startSpeedTest},
 
 		"requestPhoto":  {policy: canPhoto, prepare: machine},
 		"listPhotos":    {policy: anyGuest, prepare: machine},
-		"getPhotoImage": {policy: ownersImage, prepare: (*scene).takePhoto},
-		"deletePhoto":   {policy: ownerOnly, prepare: (*scene).takePhoto},
+		"getPhotoImage": {policy: ownersImage, prepare: (*fixture).takePhoto},
+		"deletePhoto":   {policy: ownerOnly, prepare: (*fixture).takePhoto},
 
 		"addFavorite":    {policy: canView, prepare: machine, body: `{"kind":"wan_ip","machineId":"{id}"}`},
-		"removeFavorite": {policy: ownersData, prepare: (*scene).addFavorite},
+		"removeFavorite": {policy: ownersData, prepare: (*fixture).addFavorite},
 
 		"listShares":  {policy: ownerOnly, prepare: machine},
 		"createShare": {policy: ownerOnly, prepare: machine, body: `{"machineId":"{id}","canView":true,"canRun":true,"canPhoto":true}`},
-		"updateShare": {policy: ownerOnly, prepare: (*scene).createInvite, body: `{"canView":true,"canRun":true,"canPhoto":true}`},
-		"revokeShare": {policy: ownerOnly, prepare: (*scene).createInvite},
+		"updateShare": {policy: ownerOnly, prepare: (*fixture).createInvite, body: `{"canView":true,"canRun":true,"canPhoto":true}`},
+		"revokeShare": {policy: ownerOnly, prepare: (*fixture).createInvite},
 
 		"getPairingStatus":      {policy: anyAgent},
 		"unpairAgent":           {policy: anyAgent},
@@ -135,8 +135,8 @@ func buildRoutes(t *testing.T) map[string]route {
 		"startOwnTest":          {policy: anyAgent, body: `{"type":"ssd"}`},
 		"openAgentSocket":       {policy: anyAgent, admittedStatus: 400},
 		"requestPeerPhoto":      {policy: siblingOnly, prepare: machine},
-		"uploadPhoto":           {policy: ownCommand, prepare: (*scene).startPhoto, body: string(imageForm), contentType: imageFormType},
-		"downloadSpeedTestData": {policy: ownSpeedTest, prepare: (*scene).startSpeedTest, query: "?bytes=1"},
-		"uploadSpeedTestData":   {policy: ownSpeedTest, prepare: (*scene).startSpeedTest, body: "data", contentType: "application/octet-stream"},
+		"uploadPhoto":           {policy: ownCommand, prepare: (*fixture).startPhoto, body: string(imageForm), contentType: imageFormType},
+		"downloadSpeedTestData": {policy: ownSpeedTest, prepare: (*fixture).startSpeedTest, query: "?bytes=1"},
+		"uploadSpeedTestData":   {policy: ownSpeedTest, prepare: (*fixture).startSpeedTest, body: "data", contentType: "application/octet-stream"},
 	}
 }

@@ -15,7 +15,7 @@ import (
 )
 
 // CheckOffline raises "back online" for machines that have returned, and machine_offline for those
-// that were silent for their owner's whole grace period while this replica was able to hear them.
+// that were silent for their owner's whole grace period while this replica was able to receive from them.
 func (s *Service) CheckOffline(ctx context.Context) error {
 	s.offlineMutex.Lock()
 	defer s.offlineMutex.Unlock()
@@ -59,7 +59,7 @@ func (s *Service) startOfflineEpisode(ctx context.Context, tx *postgres.Tx, mach
 	if err != nil {
 		return fmt.Errorf("start offline episode: %w", err)
 	}
-	result, err := s.raise(ctx, tx, machine, occurrence{id: ids.New(), alert: protocol.Alert{
+	result, err := s.raiseAlert(ctx, tx, machine, occurrence{id: ids.New(), alert: protocol.Alert{
 		Type:  protocol.AlertTypeMachineOffline,
 		At:    now,
 		Title: machine.Name + " is offline",
@@ -100,7 +100,7 @@ func (s *Service) endOfflineEpisode(ctx context.Context, tx *postgres.Tx, machin
 	if isMuted {
 		rule.Channels = nil
 	}
-	return s.store(ctx, tx, machine, protocol.Alert{
+	return s.storeAlert(ctx, tx, machine, protocol.Alert{
 		Type:       protocol.AlertTypeMachineOffline,
 		IsRecovery: true,
 		At:         s.clock.Now(),

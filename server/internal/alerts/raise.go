@@ -60,9 +60,9 @@ func loadMachine(ctx context.Context, q postgres.Querier, machineID string) (mac
 	return machine, nil
 }
 
-// raise applies the owner's rule, the cooldown and the hourly limits to an occurrence, and stores
+// raiseAlert applies the owner's rule, the cooldown and the hourly limits to an occurrence, and stores
 // the alert that remains.
-func (s *Service) raise(ctx context.Context, tx *postgres.Tx, machine machineRow, occurrence occurrence) (disposition, error) {
+func (s *Service) raiseAlert(ctx context.Context, tx *postgres.Tx, machine machineRow, occurrence occurrence) (disposition, error) {
 	alert := occurrence.alert
 	rules, err := loadRules(ctx, tx, machine.OwnerID)
 	if err != nil || !rules[alert.Type].Enabled {
@@ -74,12 +74,12 @@ func (s *Service) raise(ctx context.Context, tx *postgres.Tx, machine machineRow
 	}
 
 	if hourlyCount > MaxSentPerHour {
-		return muted, s.store(ctx, tx, machine, alert, nil)
+		return muted, s.storeAlert(ctx, tx, machine, alert, nil)
 	}
 	if hourlyCount == MaxSentPerHour {
 		alert.Body += " While this keeps happening, further alerts like it appear in the app only."
 	}
-	return sent, s.store(ctx, tx, machine, alert, rules[alert.Type].Channels)
+	return sent, s.storeAlert(ctx, tx, machine, alert, rules[alert.Type].Channels)
 }
 
 // recordOccurrence returns how many occurrences of its type the machine had in the last hour,
@@ -107,8 +107,8 @@ func (s *Service) recordOccurrence(ctx context.Context, tx *postgres.Tx, machine
 	return hourlyCount, nil
 }
 
-// store writes the alert and its outbox rows in tx.
-func (s *Service) store(ctx context.Context, tx *postgres.Tx, machine machineRow, alert protocol.Alert, channels []protocol.Channel) error {
+// storeAlert writes the alert and its outbox rows in tx.
+func (s *Service) storeAlert(ctx context.Context, tx *postgres.Tx, machine machineRow, alert protocol.Alert, channels []protocol.Channel) error {
 	alert.ID = ids.New()
 	queuedChannels, err := s.outbox.Enqueue(ctx, tx, machine.OwnerID, machine.ID, channels, notify.Message{
 		Title: alert.Title,

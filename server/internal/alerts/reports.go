@@ -46,7 +46,7 @@ func (s *Service) RecordReport(ctx context.Context, agent machines.Agent, report
 		if err != nil || (reported.isLaptopOnly && machine.Kind != protocol.MachineKindLaptop) {
 			return err
 		}
-		_, err = s.raise(ctx, tx, machine, occurrence{
+		_, err = s.raiseAlert(ctx, tx, machine, occurrence{
 			id:       report.ID,
 			cooldown: reported.cooldown,
 			alert: protocol.Alert{

@@ -52,7 +52,7 @@ func (s *Service) startScriptEpisode(ctx context.Context, tx *postgres.Tx, run p
 	if run.State == protocol.RunStateExpired {
 		titleFormat = "“%s” did not run on %s"
 	}
-	result, err := s.raise(ctx, tx, machine, occurrence{
+	result, err := s.raiseAlert(ctx, tx, machine, occurrence{
 		id:       run.ID,
 		scriptID: run.ScriptID,
 		cooldown: ScriptCooldown,

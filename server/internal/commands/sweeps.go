@@ -18,13 +18,13 @@ const (
 
 // ExpireOverdue ends the commands that were not claimed in time.
 func (s *Service) ExpireOverdue(ctx context.Context) error {
-	return s.sweep(ctx, `state = 'expired', reason = 'not_delivered', finished_at = expires_at`,
+	return s.finishInBatches(ctx, `state = 'expired', reason = 'not_delivered', finished_at = expires_at`,
 		isWaiting+`AND expires_at <= $1`, s.clock.Now())
 }
 
 // FailLost ends the running commands whose result is overdue.
 func (s *Service) FailLost(ctx context.Context) error {
-	return s.sweep(ctx, `state = 'failed', reason = 'lost', finished_at = $1`,
+	return s.finishInBatches(ctx, `state = 'failed', reason = 'lost', finished_at = $1`,
 		`finished_at IS NULL AND state = 'running' AND started_at + time_limit + $2 <= $1`,
 		s.clock.Now(), ResultGracePeriod)
 }
@@ -42,8 +42,8 @@ func (s *Service) RepublishPending(ctx context.Context) error {
 	return nil
 }
 
-// sweep applies assignments, in batches, to the matching rows that no other replica has locked.
-func (s *Service) sweep(ctx context.Context, assignments, condition string, args ...any) error {
+// finishInBatches applies assignments, in batches, to the matching rows that no other replica has locked.
+func (s *Service) finishInBatches(ctx context.Context, assignments, condition string, args ...any) error {
 	sql := fmt.Sprintf(`
 		UPDATE commands SET %s, version = version + 1
 		WHERE id = ANY(ARRAY(SELECT id FROM commands WHERE %s LIMIT %d FOR UPDATE SKIP LOCKED))`,

@@ -90,7 +90,7 @@ func (b *Bus) PublishAfterCommit(tx *postgres.Tx, event Event) {
 // PublishLocally sends event to this replica only.
 func (b *Bus) PublishLocally(event Event) {
 	event.Origin = b.replicaID
-	b.dispatch(event)
+	b.dispatchEvent(event)
 }
 
 // PublishRemotely sends event to the other replicas only.
@@ -116,7 +116,7 @@ func (b *Bus) Run(ctx context.Context) {
 	workers.Wait()
 }
 
-func (b *Bus) dispatch(event Event) {
+func (b *Bus) dispatchEvent(event Event) {
 	shardKey := event.MachineID
 	if shardKey == "" {
 		shardKey = event.UserID
@@ -141,7 +141,7 @@ func (b *Bus) runShard(ctx context.Context, subscriber *subscription, shard <-ch
 		case <-ctx.Done():
 			return
 		case event := <-shard:
-			b.handle(ctx, subscriber, event, handlerTimeout)
+			b.runHandler(ctx, subscriber, event, handlerTimeout)
 		}
 	}
 }
@@ -153,13 +153,13 @@ func (b *Bus) runResyncs(ctx context.Context, subscriber *subscription) {
 		case <-ctx.Done():
 			return
 		case <-subscriber.resync:
-			b.handle(ctx, subscriber, Event{Kind: KindResync}, resyncTimeout)
+			b.runHandler(ctx, subscriber, Event{Kind: KindResync}, resyncTimeout)
 			sleep(ctx, retryInterval)
 		}
 	}
 }
 
-func (b *Bus) handle(ctx context.Context, subscriber *subscription, event Event, timeout time.Duration) {
+func (b *Bus) runHandler(ctx context.Context, subscriber *subscription, event Event, timeout time.Duration) {
 	handlerCtx, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 	if err := subscriber.handler(handlerCtx, event); err != nil && ctx.Err() == nil {

@@ -32,7 +32,7 @@ func (b *Bus) runNotifier(ctx context.Context) {
 			return
 		case event := <-b.outbox:
 			batch := b.fillBatch([]Event{event})
-			for b.notify(ctx, batch) != nil && ctx.Err() == nil {
+			for b.sendNotification(ctx, batch) != nil && ctx.Err() == nil {
 				sleep(ctx, retryInterval)
 			}
 		}
@@ -42,7 +42,7 @@ func (b *Bus) runNotifier(ctx context.Context) {
 // flushOutbox sends the events that remain at shutdown.
 func (b *Bus) flushOutbox(ctx context.Context) {
 	for len(b.outbox) > 0 {
-		if b.notify(ctx, b.fillBatch(nil)) != nil {
+		if b.sendNotification(ctx, b.fillBatch(nil)) != nil {
 			return
 		}
 	}
@@ -58,7 +58,7 @@ func (b *Bus) fillBatch(batch []Event) []Event {
 	return batch
 }
 
-func (b *Bus) notify(ctx context.Context, batch []Event) error {
+func (b *Bus) sendNotification(ctx context.Context, batch []Event) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), handlerTimeout)
 	defer cancel()
 	payload, err := json.Marshal(notification{Origin: b.replicaID, Events: batch})
@@ -73,7 +73,7 @@ func (b *Bus) notify(ctx context.Context, batch []Event) error {
 
 func (b *Bus) runListener(ctx context.Context) {
 	for isReconnect := false; ctx.Err() == nil; isReconnect = true {
-		err := b.listen(ctx, isReconnect)
+		err := b.listenForNotifications(ctx, isReconnect)
 		b.isListening.Store(false)
 		if ctx.Err() == nil {
 			b.logger.Warn("LISTEN connection failed", "error", err)
@@ -82,7 +82,7 @@ func (b *Bus) runListener(ctx context.Context) {
 	}
 }
 
-func (b *Bus) listen(ctx context.Context, isReconnect bool) error {
+func (b *Bus) listenForNotifications(ctx context.Context, isReconnect bool) error {
 	setupCtx, cancel := context.WithTimeout(ctx, handlerTimeout)
 	defer cancel()
 	conn, err := pgx.ConnectConfig(setupCtx, b.db.Config().ConnConfig)
@@ -100,7 +100,7 @@ func (b *Bus) listen(ctx context.Context, isReconnect bool) error {
 	}
 	b.isListening.Store(true)
 	if isReconnect {
-		b.dispatch(Event{Kind: KindResync})
+		b.dispatchEvent(Event{Kind: KindResync})
 	}
 	for {
 		if err := b.receiveNotification(ctx, conn, listenStatement); err != nil {
@@ -132,7 +132,7 @@ func (b *Bus) receiveNotification(ctx context.Context, conn *pgx.Conn, listenSta
 	}
 	for _, event := range decoded.Events {
 		event.Origin = decoded.Origin
-		b.dispatch(event)
+		b.dispatchEvent(event)
 	}
 	return nil
 }

@@ -16,7 +16,7 @@ import (
 // GetHistory returns the chart of one metric, ending with the current bucket. It reads at most one
 // row and one run for each bucket, however long the machine's history is.
 func (s *Service) GetHistory(ctx context.Context, machineID string, metric protocol.Metric, chartRange protocol.MetricRange) (protocol.MetricHistory, error) {
-	if err := s.write(ctx, s.takePending(machineID)); err != nil {
+	if err := s.writeBuckets(ctx, s.takePending(machineID)); err != nil {
 		return protocol.MetricHistory{}, err
 	}
 	resolution := resolutions[chartRange]

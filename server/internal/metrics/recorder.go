@@ -77,7 +77,7 @@ func (s *Service) Import(ctx context.Context, machineID string, samples []Sample
 		}
 		buckets.add(machineID, sample.At, values, maxSnapshotInterval)
 	}
-	return s.write(ctx, slices.Collect(maps.Values(buckets)))
+	return s.writeBuckets(ctx, slices.Collect(maps.Values(buckets)))
 }
 
 // Flush writes the pending sums of all machines. After an error, the failed batch is a gap in the
@@ -90,7 +90,7 @@ func (s *Service) Flush(ctx context.Context) error {
 	s.mutex.Unlock()
 
 	for batch := range slices.Chunk(machineIDs, machinesPerWrite) {
-		if err := s.write(ctx, s.takePending(batch...)); err != nil {
+		if err := s.writeBuckets(ctx, s.takePending(batch...)); err != nil {
 			return err
 		}
 	}
@@ -117,9 +117,9 @@ func (s *Service) takePending(machineIDs ...string) []*bucket {
 	return buckets
 }
 
-// write adds each bucket to its row, or replaces the row's older bucket. The join skips deleted
+// writeBuckets adds each bucket to its row, or replaces the row's older bucket. The join skips deleted
 // machines, and the order keeps concurrent writers from deadlocking.
-func (s *Service) write(ctx context.Context, buckets []*bucket) error {
+func (s *Service) writeBuckets(ctx context.Context, buckets []*bucket) error {
 	if len(buckets) == 0 {
 		return nil
 	}

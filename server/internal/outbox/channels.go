@@ -68,7 +68,7 @@ func (s *Service) SendTest(ctx context.Context, userID string, channel protocol.
 	var group errgroup.Group
 	for index := range recipients {
 		group.Go(func() (err error) {
-			failures[index], err = s.send(ctx, &recipients[index], message)
+			failures[index], err = s.sendMessage(ctx, &recipients[index], message)
 			return err
 		})
 	}
@@ -87,9 +87,9 @@ func (s *Service) SendTest(ctx context.Context, userID string, channel protocol.
 	return problem.New(protocol.ProblemCodeDeliveryFailed, failures[0].Reason)
 }
 
-// send makes one attempt and returns its failure, or nil. It follows a chat that has moved, and
+// sendMessage makes one attempt and returns its failure, or nil. It follows a chat that has moved, and
 // updates the address of target.
-func (s *Service) send(ctx context.Context, target *recipient, message notify.Message) (*notify.Error, error) {
+func (s *Service) sendMessage(ctx context.Context, target *recipient, message notify.Message) (*notify.Error, error) {
 	sender := s.senders[target.Channel]
 	sendErr := sender.Send(ctx, target.Destination, message)
 	if sendErr != nil && notify.ClassifyError(sendErr).NewAddress != "" {

@@ -64,7 +64,7 @@ func (s *Service) deliverBatch(ctx context.Context, channel protocol.Channel) (i
 	}
 	var group errgroup.Group
 	for _, claimed := range batch {
-		group.Go(func() error { return s.deliver(ctx, claimed) })
+		group.Go(func() error { return s.attemptDelivery(ctx, claimed) })
 	}
 	return len(batch), group.Wait()
 }
@@ -91,11 +91,11 @@ func (s *Service) claimBatch(ctx context.Context, channel protocol.Channel) ([]d
 	return batch, nil
 }
 
-func (s *Service) deliver(ctx context.Context, claimed delivery) error {
+func (s *Service) attemptDelivery(ctx context.Context, claimed delivery) error {
 	if !claimed.IsCurrent {
 		return s.deleteDelivery(ctx, claimed.ID)
 	}
-	failure, err := s.send(ctx, &claimed.recipient, claimed.Message)
+	failure, err := s.sendMessage(ctx, &claimed.recipient, claimed.Message)
 	if err != nil {
 		return err
 	}

@@ -124,7 +124,7 @@ func TestScriptListIsLimited(t *testing.T) {
 func TestListWithRepeatedKeyIsIgnored(t *testing.T) {
 	f := newFixture(t)
 
-	f.reportScripts(apitest.NewScript("twin"), apitest.NewScript("twin"))
+	f.reportScripts(apitest.NewScript("duplicate"), apitest.NewScript("duplicate"))
 
 	require.Equal(t, []protocol.Script{f.script}, f.owner.ListScripts(f.machine.ID))
 }

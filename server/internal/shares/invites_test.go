@@ -18,7 +18,7 @@ var viewOnly = protocol.Permissions{CanView: true}
 type fixture struct {
 	server  *apitest.Server
 	owner   *apitest.User
-	friend  *apitest.User
+	guest   *apitest.User
 	machine *apitest.Machine
 }
 
@@ -27,7 +27,7 @@ func newFixture(t *testing.T) fixture {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	owner := server.SignUp("Ann")
-	return fixture{server: server, owner: owner, friend: server.SignUp("Bob"), machine: owner.PairMachine()}
+	return fixture{server: server, owner: owner, guest: server.SignUp("Bob"), machine: owner.PairMachine()}
 }
 
 func (f fixture) postInvite(permissions protocol.Permissions) *apitest.Response {
@@ -40,10 +40,10 @@ func (f fixture) createInvite(permissions protocol.Permissions) protocol.Share {
 	return apitest.Decode[protocol.Share](f.postInvite(permissions), http.StatusCreated)
 }
 
-// shareWithFriend returns the share's path.
-func (f fixture) shareWithFriend(permissions protocol.Permissions) string {
+// shareWithGuest returns the share's path.
+func (f fixture) shareWithGuest(permissions protocol.Permissions) string {
 	invite := f.createInvite(permissions)
-	joinShare(f.friend, *invite.Code).RequireStatus(http.StatusOK)
+	joinShare(f.guest, *invite.Code).RequireStatus(http.StatusOK)
 	return "/shares/" + invite.ID
 }
 
@@ -59,7 +59,7 @@ func TestJoiningGivesMachineWithInvitedPermissions(t *testing.T) {
 	f := newFixture(t)
 	permissions := protocol.Permissions{CanView: true, CanPhoto: true}
 
-	machine := apitest.Decode[protocol.Machine](joinShare(f.friend, *f.createInvite(permissions).Code), http.StatusOK)
+	machine := apitest.Decode[protocol.Machine](joinShare(f.guest, *f.createInvite(permissions).Code), http.StatusOK)
 
 	assert.Equal(t, f.machine.ID, machine.ID)
 	assert.Equal(t, protocol.MachineRoleGuest, machine.Role)
@@ -70,13 +70,13 @@ func TestCodeIgnoresCaseSpacesAndHyphen(t *testing.T) {
 	f := newFixture(t)
 	code := strings.ToLower(*f.createInvite(viewOnly).Code)
 
-	joinShare(f.friend, " "+code[:4]+" - "+code[4:]).RequireStatus(http.StatusOK)
+	joinShare(f.guest, " "+code[:4]+" - "+code[4:]).RequireStatus(http.StatusOK)
 }
 
 func TestCodeWorksOnce(t *testing.T) {
 	f := newFixture(t)
 	code := *f.createInvite(viewOnly).Code
-	joinShare(f.friend, code).RequireStatus(http.StatusOK)
+	joinShare(f.guest, code).RequireStatus(http.StatusOK)
 
 	joinShare(f.server.SignUp("Eve"), code).RequireProblem(http.StatusNotFound, protocol.ProblemCodeCodeNotFound)
 }
@@ -87,7 +87,7 @@ func TestInviteExpires(t *testing.T) {
 
 	f.server.Clock.Advance(shares.InviteLifetime)
 
-	joinShare(f.friend, code).RequireProblem(http.StatusNotFound, protocol.ProblemCodeCodeNotFound)
+	joinShare(f.guest, code).RequireProblem(http.StatusNotFound, protocol.ProblemCodeCodeNotFound)
 	assert.Empty(t, f.listShares())
 }
 
@@ -97,16 +97,16 @@ func TestRevokedInviteCannotBeUsed(t *testing.T) {
 
 	f.owner.Delete("/shares/" + invite.ID).RequireStatus(http.StatusNoContent)
 
-	joinShare(f.friend, *invite.Code).RequireProblem(http.StatusNotFound, protocol.ProblemCodeCodeNotFound)
+	joinShare(f.guest, *invite.Code).RequireProblem(http.StatusNotFound, protocol.ProblemCodeCodeNotFound)
 }
 
 func TestUserWithAccessLeavesCodeUnused(t *testing.T) {
 	f := newFixture(t)
-	f.shareWithFriend(viewOnly)
+	f.shareWithGuest(viewOnly)
 	code := *f.createInvite(viewOnly).Code
 
 	joinShare(f.owner, code).RequireProblem(http.StatusConflict, protocol.ProblemCodeAlreadyHasAccess)
-	joinShare(f.friend, code).RequireProblem(http.StatusConflict, protocol.ProblemCodeAlreadyHasAccess)
+	joinShare(f.guest, code).RequireProblem(http.StatusConflict, protocol.ProblemCodeAlreadyHasAccess)
 
 	joinShare(f.server.SignUp("Cy"), code).RequireStatus(http.StatusOK)
 }
@@ -126,7 +126,7 @@ func TestInviteCountIsLimited(t *testing.T) {
 
 func TestListShowsGuestsAndInvites(t *testing.T) {
 	f := newFixture(t)
-	f.shareWithFriend(viewOnly)
+	f.shareWithGuest(viewOnly)
 	invite := f.createInvite(viewOnly)
 
 	listed := f.listShares()
@@ -143,7 +143,7 @@ func TestOwnersPhoneLearnsOfJoin(t *testing.T) {
 	code := *f.createInvite(viewOnly).Code
 	phone := f.owner.OpenPhone()
 
-	joinShare(f.friend, code).RequireStatus(http.StatusOK)
+	joinShare(f.guest, code).RequireStatus(http.StatusOK)
 
 	event := phone.WaitFor(func(event protocol.PhoneEvent) bool { return event.SharesChanged != nil })
 	assert.Equal(t, f.machine.ID, event.SharesChanged.MachineID)

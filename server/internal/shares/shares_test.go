@@ -34,32 +34,32 @@ func (f fixture) queueRun(user *apitest.User, scriptIndex int) string {
 
 func TestRevocationRemovesMachineFromOpenApp(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(viewOnly)
-	phone := f.friend.OpenPhone()
+	sharePath := f.shareWithGuest(viewOnly)
+	phone := f.guest.OpenPhone()
 
 	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, f.machine.ID, phone.WaitFor(isMachineRemoval).MachineRemoved.MachineID)
-	assert.Empty(t, apitest.Decode[protocol.MachineList](f.friend.Get("/machines"), http.StatusOK).Items)
+	assert.Empty(t, apitest.Decode[protocol.MachineList](f.guest.Get("/machines"), http.StatusOK).Items)
 }
 
 func TestRevocationReachesPhoneOnOtherReplica(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(viewOnly)
-	friend := f.friend.On(f.server.AddReplica())
-	phone := friend.OpenPhone()
+	sharePath := f.shareWithGuest(viewOnly)
+	guest := f.guest.On(f.server.AddReplica())
+	phone := guest.OpenPhone()
 
 	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
 
 	phone.WaitFor(isMachineRemoval)
-	friend.Get("/machines/" + f.machine.ID).RequireStatus(http.StatusNotFound)
+	guest.Get("/machines/" + f.machine.ID).RequireStatus(http.StatusNotFound)
 }
 
 func TestRevocationEndsWatchOnOtherReplica(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(viewOnly)
+	sharePath := f.shareWithGuest(viewOnly)
 	agent := f.machine.Connect()
-	f.friend.On(f.server.AddReplica()).OpenPhone().Watch(f.machine.ID)
+	f.guest.On(f.server.AddReplica()).OpenPhone().Watch(f.machine.ID)
 	agent.WaitForWatched(true)
 
 	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
@@ -69,10 +69,10 @@ func TestRevocationEndsWatchOnOtherReplica(t *testing.T) {
 
 func TestRevocationCancelsOnlyGuestsWaitingCommands(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(allPermissions)
+	sharePath := f.shareWithGuest(allPermissions)
 	agent := f.machine.Connect(apitest.NewScript("backup"), apitest.NewScript("report"))
-	guestRunID, ownerRunID := f.queueRun(f.friend, 0), f.queueRun(f.owner, 1)
-	guestPhotoID := f.friend.RequestPhoto(f.machine.ID).ID
+	guestRunID, ownerRunID := f.queueRun(f.guest, 0), f.queueRun(f.owner, 1)
+	guestPhotoID := f.guest.RequestPhoto(f.machine.ID).ID
 
 	f.owner.Delete(sharePath).RequireStatus(http.StatusNoContent)
 
@@ -83,14 +83,14 @@ func TestRevocationCancelsOnlyGuestsWaitingCommands(t *testing.T) {
 
 func TestRequestDuringRevocationIsNotQueued(t *testing.T) {
 	f := newFixture(t)
-	f.shareWithFriend(allPermissions)
+	f.shareWithGuest(allPermissions)
 	db := f.server.App.DB
-	grant, err := access.Authorize(t.Context(), db, f.friend.ID, f.machine.ID, access.Photo)
+	grant, err := access.Authorize(t.Context(), db, f.guest.ID, f.machine.ID, access.Photo)
 	require.NoError(t, err)
 	requestErr := make(chan error, 1)
 
 	require.NoError(t, db.InTx(t.Context(), func(tx *postgres.Tx) error {
-		require.NoError(t, f.server.App.Shares.LeaveAll(t.Context(), tx, f.friend.ID))
+		require.NoError(t, f.server.App.Shares.LeaveAll(t.Context(), tx, f.guest.ID))
 		go func() {
 			_, err := f.server.App.Photos.Request(t.Context(), grant, nil)
 			requestErr <- err
@@ -106,22 +106,22 @@ func TestRequestDuringRevocationIsNotQueued(t *testing.T) {
 func TestGuestCanLeave(t *testing.T) {
 	f := newFixture(t)
 
-	f.friend.Delete(f.shareWithFriend(viewOnly)).RequireStatus(http.StatusNoContent)
+	f.guest.Delete(f.shareWithGuest(viewOnly)).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, f.listShares())
 }
 
 func TestRevokedGuestCanBeInvitedAgain(t *testing.T) {
 	f := newFixture(t)
-	f.owner.Delete(f.shareWithFriend(viewOnly)).RequireStatus(http.StatusNoContent)
+	f.owner.Delete(f.shareWithGuest(viewOnly)).RequireStatus(http.StatusNoContent)
 
-	joinShare(f.friend, *f.createInvite(viewOnly).Code).RequireStatus(http.StatusOK)
+	joinShare(f.guest, *f.createInvite(viewOnly).Code).RequireStatus(http.StatusOK)
 }
 
 func TestPermissionChangeReachesGuestsPhone(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(viewOnly)
-	phone := f.friend.OpenPhone()
+	sharePath := f.shareWithGuest(viewOnly)
+	phone := f.guest.OpenPhone()
 
 	f.owner.Put(sharePath, allPermissions).RequireStatus(http.StatusOK)
 
@@ -132,9 +132,9 @@ func TestPermissionChangeReachesGuestsPhone(t *testing.T) {
 
 func TestRemovedPermissionCancelsOnlyCommandsThatNeedIt(t *testing.T) {
 	f := newFixture(t)
-	sharePath := f.shareWithFriend(allPermissions)
+	sharePath := f.shareWithGuest(allPermissions)
 	agent := f.machine.Connect(apitest.NewScript("backup"))
-	runID, photoID := f.queueRun(f.friend, 0), f.friend.RequestPhoto(f.machine.ID).ID
+	runID, photoID := f.queueRun(f.guest, 0), f.guest.RequestPhoto(f.machine.ID).ID
 
 	f.owner.Put(sharePath, protocol.Permissions{CanRun: true}).RequireStatus(http.StatusOK)
 
@@ -145,5 +145,5 @@ func TestRemovedPermissionCancelsOnlyCommandsThatNeedIt(t *testing.T) {
 func TestShareKeepsOnePermission(t *testing.T) {
 	f := newFixture(t)
 
-	f.owner.Put(f.shareWithFriend(viewOnly), protocol.Permissions{}).RequireFieldError("canView")
+	f.owner.Put(f.shareWithGuest(viewOnly), protocol.Permissions{}).RequireFieldError("canView")
 }

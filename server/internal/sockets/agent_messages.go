@@ -17,7 +17,7 @@ const MaxAgentMessageBytes = 1 << 20
 
 // ServeAgent upgrades the request of an authenticated agent.
 func (h *Hub) ServeAgent(w http.ResponseWriter, r *http.Request, identity machines.Agent) error {
-	return h.accept(w, r, MaxAgentMessageBytes, func(c *connection) {
+	return h.acceptConnection(w, r, MaxAgentMessageBytes, func(c *connection) {
 		agent := &agentConnection{
 			connection:    c,
 			Agent:         identity,

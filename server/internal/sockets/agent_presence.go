@@ -24,7 +24,7 @@ const (
 func (h *Hub) RecordPresence(ctx context.Context) error {
 	for _, agent := range h.agents.listReady() {
 		agent.dropExpiredWatches()
-		seenAt := h.services.Clock.Now().Add(-agent.getSilence())
+		seenAt := h.services.Clock.Now().Add(-agent.getIdleTime())
 		agent.stateMutex.Lock()
 		if seenAt.Sub(agent.recordedSeenAt) > maxPresenceLag {
 			agent.recordedSeenAt = seenAt

@@ -28,17 +28,17 @@ const (
 type connection struct {
 	socket *websocket.Conn
 
-	mutex       sync.Mutex // Guards the fields below.
-	queue       [][]byte
-	queuedBytes int
-	isWriting   bool
-	isClosed    bool
-	lastHeardAt time.Time
-	pingTimer   *time.Timer
+	mutex          sync.Mutex // Guards the fields below.
+	queue          [][]byte
+	queuedBytes    int
+	isWriting      bool
+	isClosed       bool
+	lastReceivedAt time.Time
+	pingTimer      *time.Timer
 }
 
 func newConnection(socket *websocket.Conn, maxMessageBytes int64) *connection {
-	c := &connection{socket: socket, lastHeardAt: time.Now()}
+	c := &connection{socket: socket, lastReceivedAt: time.Now()}
 	socket.SetReadLimit(maxMessageBytes)
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
@@ -49,7 +49,7 @@ func newConnection(socket *websocket.Conn, maxMessageBytes int64) *connection {
 // extendDeadlineOnPong lets answered pings keep the connection open. Only the reader may call it.
 func (c *connection) extendDeadlineOnPong() {
 	c.socket.SetPongHandler(func(string) error {
-		c.markHeard()
+		c.recordReceipt()
 		return c.socket.SetReadDeadline(time.Now().Add(readTimeout))
 	})
 }
@@ -61,7 +61,7 @@ func (c *connection) read(timeout time.Duration) ([]byte, error) {
 	}
 	_, data, err := c.socket.ReadMessage()
 	if err == nil {
-		c.markHeard()
+		c.recordReceipt()
 	}
 	return data, err
 }
@@ -110,16 +110,16 @@ func (c *connection) closeLocked(code int) {
 	}()
 }
 
-func (c *connection) getSilence() time.Duration {
+func (c *connection) getIdleTime() time.Duration {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	return time.Since(c.lastHeardAt)
+	return time.Since(c.lastReceivedAt)
 }
 
-func (c *connection) markHeard() {
+func (c *connection) recordReceipt() {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	c.lastHeardAt = time.Now()
+	c.lastReceivedAt = time.Now()
 }
 
 func (c *connection) writeQueue() {

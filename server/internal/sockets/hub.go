@@ -25,9 +25,9 @@ import (
 )
 
 const (
-	readBufferBytes = 1024
-	messageTimeout  = 20 * time.Second
-	admissionWait   = 8 * time.Second
+	readBufferBytes  = 1024
+	messageTimeout   = 20 * time.Second
+	admissionTimeout = 8 * time.Second
 )
 
 // Hooks connects feature packages to agents. A hook that returns a refusal (see package problem)
@@ -106,7 +106,7 @@ func (h *Hub) Admit(ctx context.Context, step func() error) error {
 	case h.admissionSlots <- struct{}{}:
 		defer func() { <-h.admissionSlots }()
 		return step()
-	case <-time.After(admissionWait):
+	case <-time.After(admissionTimeout):
 		return problem.New(protocol.ProblemCodeUnavailable, "too many agents are connecting")
 	case <-ctx.Done():
 		return ctx.Err()
@@ -124,9 +124,9 @@ func (h *Hub) Close() {
 	h.readers.Wait()
 }
 
-// accept upgrades the request and runs serve in a new goroutine. Returning at once lets net/http
+// acceptConnection upgrades the request and runs serve in a new goroutine. Returning at once lets net/http
 // free the request, its buffers and its large stack.
-func (h *Hub) accept(w http.ResponseWriter, r *http.Request, maxMessageBytes int64, serve func(*connection)) error {
+func (h *Hub) acceptConnection(w http.ResponseWriter, r *http.Request, maxMessageBytes int64, serve func(*connection)) error {
 	socket, err := h.upgrader.Upgrade(w, r, nil)
 	if handshakeError, ok := errors.AsType[websocket.HandshakeError](err); ok {
 		return problem.New(protocol.ProblemCodeInvalidRequest, handshakeError.Error())

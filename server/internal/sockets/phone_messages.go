@@ -24,7 +24,7 @@ const (
 // ServePhone upgrades a phone's request. The token arrives as the first message, since a browser
 // cannot set a header on a WebSocket and a URL would leak it into logs.
 func (h *Hub) ServePhone(w http.ResponseWriter, r *http.Request) error {
-	return h.accept(w, r, MaxPhoneMessageBytes, func(c *connection) {
+	return h.acceptConnection(w, r, MaxPhoneMessageBytes, func(c *connection) {
 		phone := &phoneConnection{connection: c}
 		defer h.phones.remove(phone)
 		h.readMessages(c, tokenTimeout, func(ctx context.Context, data []byte) error {

@@ -27,7 +27,7 @@ func (w pipeResponseWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 }
 
 func ignoreMessages(hub *Hub, w http.ResponseWriter, r *http.Request) error {
-	return hub.accept(w, r, MaxPhoneMessageBytes, func(c *connection) {
+	return hub.acceptConnection(w, r, MaxPhoneMessageBytes, func(c *connection) {
 		hub.readMessages(c, tokenTimeout, func(context.Context, []byte) error { return nil })
 	})
 }

@@ -18,15 +18,15 @@ import (
 const (
 	macmonName                 = "macmon"
 	macmonIntervalMilliseconds = "5000"
-	// macmonSilenceTimeout is the time without a valid line after which macmon is killed.
-	macmonSilenceTimeout = 15 * time.Second
-	macmonRestartDelay   = time.Minute
+	// macmonReadTimeout is the time without a valid line after which macmon is killed.
+	macmonReadTimeout  = 15 * time.Second
+	macmonRestartDelay = time.Minute
 )
 
 // macmonStream keeps one macmon process running and holds its latest line.
 type macmonStream struct {
-	silenceTimeout time.Duration
-	restartDelay   time.Duration
+	readTimeout  time.Duration
+	restartDelay time.Duration
 
 	mutex     sync.Mutex // Guards the fields below.
 	isRunning bool
@@ -71,7 +71,7 @@ func (m *macmonStream) superviseProcess(ctx context.Context) {
 func (m *macmonStream) readLines(ctx context.Context) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	watchdog := time.AfterFunc(m.silenceTimeout, cancel)
+	watchdog := time.AfterFunc(m.readTimeout, cancel)
 	defer watchdog.Stop()
 
 	command := oscommand.New(ctx, macmonName, "pipe", "-i", macmonIntervalMilliseconds)
@@ -88,7 +88,7 @@ func (m *macmonStream) readLines(ctx context.Context) error {
 		if err != nil {
 			continue
 		}
-		watchdog.Reset(m.silenceTimeout)
+		watchdog.Reset(m.readTimeout)
 		m.mutex.Lock()
 		m.latest = helper
 		m.mutex.Unlock()

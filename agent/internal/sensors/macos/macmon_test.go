@@ -59,11 +59,11 @@ func TestHelperValuesAreNullAfterMacmonExits(t *testing.T) {
 	pollHelper(t, tools, func(helper hardware.Helper) bool { return helper == hardware.Helper{IsInstalled: true} })
 }
 
-func TestSilentMacmonIsRestarted(t *testing.T) {
+func TestMacmonIsRestartedAfterReadTimeout(t *testing.T) {
 	path := oscommandtest.NewPath(t)
 	path.Install("macmon", oscommandtest.Hang)
 	tools := NewTools(protocol.ChipApple)
-	tools.macmon.silenceTimeout, tools.macmon.restartDelay = 200*time.Millisecond, 0
+	tools.macmon.readTimeout, tools.macmon.restartDelay = 200*time.Millisecond, 0
 
 	pollHelper(t, tools, func(hardware.Helper) bool { return len(path.ListCalls("macmon")) >= 2 })
 }

@@ -40,7 +40,7 @@ type Tools struct {
 
 // NewTools returns Tools for a Mac with that chip.
 func NewTools(chip protocol.Chip) *Tools {
-	return &Tools{chip: chip, macmon: macmonStream{silenceTimeout: macmonSilenceTimeout, restartDelay: macmonRestartDelay}}
+	return &Tools{chip: chip, macmon: macmonStream{readTimeout: macmonReadTimeout, restartDelay: macmonRestartDelay}}
 }
 
 func runTool(ctx context.Context, name string, arguments ...string) (string, error) {
