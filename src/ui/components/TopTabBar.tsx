@@ -7,7 +7,7 @@ import {
   View,
   type LayoutRectangle,
 } from 'react-native';
-import { colors, maxControlFontScale, radius, space, touchTarget } from '../theme';
+import { colors, radius, space, touchTarget } from '../theme';
 import { TabIndicator } from './TabIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +19,8 @@ interface Props extends MaterialTopTabBarProps {
 
 const MAX_BADGE_COUNT = 99;
 const MIN_TAB_WIDTH_FOR_BODY_TEXT = 92;
+/** The largest scale at which four labels and a badge fit in 320 points. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function TopTabBar({ state, descriptors, navigation, position, badges }: Props) {
   const meanTabWidth = useWindowDimensions().width / state.routes.length;
@@ -52,7 +54,7 @@ export function TopTabBar({ state, descriptors, navigation, position, badges }: 
               color={isSelected ? 'accent' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={maxControlFontScale}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               style={styles.label}
             >
               {label}

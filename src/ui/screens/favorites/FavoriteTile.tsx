@@ -115,7 +115,13 @@ function Tile({ favorite, machine, shortcuts }: Props & { machine: Machine }) {
           >
             {title}
           </Text>
-          <Text {...detailProps} tabular ellipsizeMode="middle">
+          <Text
+            {...detailProps}
+            tabular
+            adjustsFontSizeToFit
+            minimumFontScale={1 / maxControlFontScale}
+            ellipsizeMode="middle"
+          >
             {status}
           </Text>
         </View>
