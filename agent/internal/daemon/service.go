@@ -28,7 +28,7 @@ func (d *Daemon) UpdateSettings(_ context.Context, update settings.Update) (sett
 	}
 	if current.RemotePhotos && !previous.RemotePhotos && runtime.GOOS == "darwin" {
 		// macOS asks for the camera permission at the first capture, and someone is at the Mac now.
-		d.startTask(func(ctx context.Context) { camera.TakePhoto(ctx, "A camera check that is not saved") })
+		d.startTask(func(ctx context.Context) { camera.TakePhoto(ctx, "you, to check the camera. The photo is not saved") })
 	}
 	d.publishInfo()
 	d.changes.Notify()

@@ -8,6 +8,7 @@ import (
 	"io/fs"
 	"os"
 	"os/exec"
+	"slices"
 	"syscall"
 	"time"
 )
@@ -55,7 +56,8 @@ func Start(arguments, environment []string) (*Process, error) {
 
 	command := exec.Command(arguments[0], arguments[1:]...)
 	command.Dir = homeDirectory
-	command.Env = append(command.Environ(), environment...)
+	// launchd sets no LANG, and tools then treat text as ASCII. A later entry overrides this one.
+	command.Env = slices.Concat([]string{"LANG=" + defaultLocale}, command.Environ(), environment)
 	command.Stdout, command.Stderr = writer, writer
 	command.SysProcAttr = &syscall.SysProcAttr{Setsid: true}
 	if err := command.Start(); err != nil {

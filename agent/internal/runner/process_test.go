@@ -75,6 +75,19 @@ func TestScriptStartsInHomeDirectory(t *testing.T) {
 	assert.Equal(t, "marker\n", waitForExit(t, startShell(t, "ls")).Output.Text)
 }
 
+func TestScriptGetsUTF8LocaleWhenAgentHasNone(t *testing.T) {
+	t.Setenv("LANG", "") // Restores the variable after the test.
+	require.NoError(t, os.Unsetenv("LANG"))
+
+	assert.Contains(t, waitForExit(t, startShell(t, `echo "$LANG"`)).Output.Text, ".UTF-8")
+}
+
+func TestScriptKeepsLocaleOfAgent(t *testing.T) {
+	t.Setenv("LANG", "POSIX")
+
+	assert.Equal(t, "POSIX\n", waitForExit(t, startShell(t, `echo "$LANG"`)).Output.Text)
+}
+
 func TestStartNamesMissingProgram(t *testing.T) {
 	_, err := runner.Start([]string{"/absent/python9"}, nil)
 

@@ -1,3 +1,6 @@
 package runner
 
-const defaultShell = "/bin/zsh"
+const (
+	defaultShell  = "/bin/zsh"
+	defaultLocale = "en_US.UTF-8"
+)

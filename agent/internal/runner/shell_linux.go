@@ -1,3 +1,6 @@
 package runner
 
-const defaultShell = "/bin/bash"
+const (
+	defaultShell  = "/bin/bash"
+	defaultLocale = "C.UTF-8"
+)

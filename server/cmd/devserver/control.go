@@ -12,6 +12,8 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"hostdeck/server/internal/app"
+	"hostdeck/server/internal/metrics"
+	"hostdeck/server/internal/notify/notifytest"
 )
 
 // offsetClock is a running clock that can be moved in either direction.
@@ -45,7 +47,7 @@ func listenOnLoopback(address string) (net.Listener, error) {
 	return listener, nil
 }
 
-func newControlRouter(server *app.App, clock *offsetClock) chi.Router {
+func newControlRouter(server *app.App, clock *offsetClock, recorder *notifytest.Recorder) chi.Router {
 	router := chi.NewRouter()
 	router.Post("/clock/advance", func(w http.ResponseWriter, r *http.Request) {
 		var request struct {
@@ -58,6 +60,23 @@ func newControlRouter(server *app.App, clock *offsetClock) chi.Router {
 		clock.offset.Add(int64(request.Seconds * float64(time.Second)))
 		if err := server.RunSweeps(r.Context()); err != nil {
 			http.Error(w, err.Error(), http.StatusInternalServerError)
+			return
+		}
+		w.WriteHeader(http.StatusNoContent)
+	})
+	router.Get("/messages", func(w http.ResponseWriter, _ *http.Request) {
+		w.Header().Set("Content-Type", "application/json")
+		_ = json.NewEncoder(w).Encode(recorder.Messages())
+	})
+
+	router.Post("/machines/{id}/metrics", func(w http.ResponseWriter, r *http.Request) {
+		var samples []metrics.Sample
+		err := json.NewDecoder(r.Body).Decode(&samples)
+		if err == nil {
+			err = server.MetricHistory.Import(r.Context(), chi.URLParam(r, "id"), samples)
+		}
+		if err != nil {
+			http.Error(w, err.Error(), http.StatusBadRequest)
 			return
 		}
 		w.WriteHeader(http.StatusNoContent)

@@ -18,6 +18,7 @@ import (
 
 	"hostdeck/server/internal/app"
 	"hostdeck/server/internal/config"
+	"hostdeck/server/internal/notify/notifytest"
 )
 
 const defaultControlAddress = "127.0.0.1:8081"
@@ -51,20 +52,19 @@ func runServer(logger *slog.Logger) error {
 	}
 
 	clock := &offsetClock{Clock: clockwork.NewRealClock()}
-	standIns := newStandIns()
+	recorder := notifytest.NewRecorder()
 	server, err := app.New(ctx, app.Options{
 		Config:       settings,
 		Clock:        clock,
 		Logger:       logger,
-		Features:     standIns.getOptions(logger),
+		Senders:      addLogging(recorder.Senders(), logger),
 		CheckOrigin:  func(*http.Request) bool { return true },
 		PasswordCost: bcrypt.MinCost,
 	})
 	if err != nil {
 		return err
 	}
-	control := newControlRouter(server, clock)
-	standIns.addControlRoutes(control, server)
+	control := newControlRouter(server, clock, recorder)
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.ListenAndServe(ctx) })

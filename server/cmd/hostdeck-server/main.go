@@ -13,6 +13,7 @@ import (
 
 	"hostdeck/server/internal/app"
 	"hostdeck/server/internal/config"
+	"hostdeck/server/internal/notify"
 )
 
 func main() {
@@ -29,15 +30,15 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return fmt.Errorf("invalid settings: %w", err)
 	}
-	features, err := app.NewFeatureOptions(settings)
+	senders, err := notify.NewSenders(settings.Channels)
 	if err != nil {
 		return fmt.Errorf("invalid settings: %w", err)
 	}
 	server, err := app.New(context.Background(), app.Options{
-		Config:   settings,
-		Clock:    clockwork.NewRealClock(),
-		Logger:   logger,
-		Features: features,
+		Config:  settings,
+		Clock:   clockwork.NewRealClock(),
+		Logger:  logger,
+		Senders: senders,
 	})
 	if err != nil {
 		return err

@@ -32,7 +32,7 @@ func newFixture(t *testing.T, adjustments ...func(*app.Options)) fixture {
 }
 
 func removeMailSender(options *app.Options) {
-	delete(options.Features.Senders, protocol.ChannelEmail)
+	delete(options.Senders, protocol.ChannelEmail)
 }
 
 func requireCodeNotFound(response *apitest.Response) {
@@ -108,7 +108,7 @@ func TestCodesAreLimitedForOneHour(t *testing.T) {
 
 func TestRefusedAddressDoesNotBecomePending(t *testing.T) {
 	f := newFixture(t, func(options *app.Options) {
-		options.Features.Senders[protocol.ChannelEmail] = notifytest.SenderFunc(func(context.Context, notify.Destination, notify.Message) error {
+		options.Senders[protocol.ChannelEmail] = notifytest.SenderFunc(func(context.Context, notify.Destination, notify.Message) error {
 			return &notify.Error{Reason: "The mail server refused this address."}
 		})
 	})

@@ -23,12 +23,15 @@ import (
 
 	"hostdeck/server/internal/app"
 	"hostdeck/server/internal/config"
+	"hostdeck/server/internal/notify/notifytest"
 )
 
+// DefaultDatabaseURL applies while TEST_DATABASE_URL is unset.
+const DefaultDatabaseURL = "postgres://127.0.0.1:5432/postgres?sslmode=disable"
+
 const (
-	defaultDatabaseURL = "postgres://127.0.0.1:5432/postgres?sslmode=disable"
-	waitTimeout        = 30 * time.Second
-	pollInterval       = 5 * time.Millisecond
+	waitTimeout  = 30 * time.Second
+	pollInterval = 5 * time.Millisecond
 )
 
 // StartTime is the fake clock's first reading, a Monday.
@@ -36,10 +39,10 @@ var StartTime = time.Date(2027, time.March, 1, 12, 0, 0, 0, time.UTC)
 
 // Server is one replica. Its schema, clock and stand-ins belong to one test.
 type Server struct {
-	StandIns
-	App   *app.App
-	Clock *clockwork.FakeClock
-	URL   string
+	App      *app.App
+	Clock    *clockwork.FakeClock
+	URL      string
+	Recorder *notifytest.Recorder // Shared by all replicas.
 
 	t          *testing.T
 	options    app.Options
@@ -60,12 +63,12 @@ func NewServer(t *testing.T, adjustments ...func(*app.Options)) *Server {
 	})
 	require.NoError(t, err)
 
-	server := &Server{StandIns: newStandIns(), Clock: clockwork.NewFakeClockAt(StartTime), t: t}
+	server := &Server{Recorder: notifytest.NewRecorder(), Clock: clockwork.NewFakeClockAt(StartTime), t: t}
 	server.options = app.Options{
 		Config:       settings,
 		Clock:        server.Clock,
 		Logger:       slog.New(slog.NewTextHandler(t.Output(), nil)),
-		Features:     server.featureOptions(),
+		Senders:      server.Recorder.Senders(),
 		PasswordCost: bcrypt.MinCost,
 	}
 	for _, adjust := range adjustments {
@@ -79,7 +82,7 @@ func NewServer(t *testing.T, adjustments ...func(*app.Options)) *Server {
 // application_name is the schema's name.
 func CreateSchema(t *testing.T) string {
 	t.Helper()
-	baseURL := cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL)
+	baseURL := cmp.Or(os.Getenv("TEST_DATABASE_URL"), DefaultDatabaseURL)
 	execute := func(sql string) {
 		ctx := context.WithoutCancel(t.Context())
 		conn, err := pgx.Connect(ctx, baseURL)
@@ -105,7 +108,7 @@ func CreateSchema(t *testing.T) string {
 // AddReplica starts another server on the same schema and clock.
 func (s *Server) AddReplica(adjustments ...func(*app.Options)) *Server {
 	s.t.Helper()
-	replica := &Server{StandIns: s.StandIns, Clock: s.Clock, t: s.t, options: s.options}
+	replica := &Server{Recorder: s.Recorder, Clock: s.Clock, t: s.t, options: s.options}
 	for _, adjust := range adjustments {
 		adjust(&replica.options)
 	}

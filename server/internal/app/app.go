@@ -16,6 +16,7 @@ import (
 	"hostdeck/server/internal/events"
 	"hostdeck/server/internal/httpapi"
 	"hostdeck/server/internal/machines"
+	"hostdeck/server/internal/notify"
 	"hostdeck/server/internal/postgres"
 	"hostdeck/server/internal/runs"
 	"hostdeck/server/internal/scripts"
@@ -27,10 +28,10 @@ const Version = "1.0.0"
 
 // Options are the dependencies that an entry point hands in.
 type Options struct {
-	Config   config.Config
-	Clock    clockwork.Clock
-	Logger   *slog.Logger
-	Features FeatureOptions
+	Config  config.Config
+	Clock   clockwork.Clock
+	Logger  *slog.Logger
+	Senders notify.Senders
 	// CheckOrigin admits browser origins. The phone app needs none.
 	CheckOrigin func(request *http.Request) bool
 	// PasswordCost is the bcrypt cost; auth.DefaultPasswordCost if zero.
@@ -112,7 +113,7 @@ func (a *App) buildServices(options Options) {
 }
 
 func (a *App) buildRouter(options Options) error {
-	features, err := a.registerFeatures(options.Features)
+	features, err := a.registerFeatures(options.Senders)
 	if err != nil {
 		return err
 	}

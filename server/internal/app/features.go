@@ -7,7 +7,6 @@ import (
 	"hostdeck/server/internal/accounts"
 	"hostdeck/server/internal/alerts"
 	"hostdeck/server/internal/benchmarks"
-	"hostdeck/server/internal/config"
 	"hostdeck/server/internal/events"
 	"hostdeck/server/internal/favorites"
 	"hostdeck/server/internal/httpapi"
@@ -27,31 +26,20 @@ const (
 	finalFlushTimeout    = 10 * time.Second
 )
 
-// FeatureOptions holds the outside services that the dev server and the tests replace.
-type FeatureOptions struct {
-	Senders notify.Senders
-}
-
 // Features holds the services that build on machines, commands and sessions.
 type Features = httpapi.Features
 
-// NewFeatureOptions builds the production senders.
-func NewFeatureOptions(settings config.Config) (FeatureOptions, error) {
-	senders, err := notify.NewSenders(settings.Channels)
-	return FeatureOptions{Senders: senders}, err
-}
-
-func (a *App) registerFeatures(options FeatureOptions) (httpapi.Features, error) {
-	if err := a.buildFeatures(options); err != nil {
+func (a *App) registerFeatures(senders notify.Senders) (httpapi.Features, error) {
+	if err := a.buildFeatures(senders); err != nil {
 		return httpapi.Features{}, err
 	}
 	a.registerFeatureHooks()
 	a.registerFeatureEvents()
-	a.registerFeatureJobs(options)
+	a.registerFeatureJobs(senders)
 	return a.Features, nil
 }
 
-func (a *App) buildFeatures(options FeatureOptions) (err error) {
+func (a *App) buildFeatures(senders notify.Senders) (err error) {
 	a.Photos, err = photos.NewService(photos.Dependencies{
 		DB: a.DB, Bus: a.Bus, Clock: a.Clock, Logger: a.Logger,
 		Commands: a.Commands, Machines: a.Machines, Directory: a.Config.PhotoDirectory,
@@ -59,7 +47,7 @@ func (a *App) buildFeatures(options FeatureOptions) (err error) {
 	if err != nil {
 		return err
 	}
-	a.Outbox = outbox.NewService(a.DB, a.Clock, a.Logger, options.Senders)
+	a.Outbox = outbox.NewService(a.DB, a.Clock, a.Logger, senders)
 	a.Alerts = alerts.NewService(a.DB, a.Bus, a.Clock, a.Outbox)
 	a.Benchmarks = benchmarks.NewService(a.DB, a.Clock, a.Commands)
 	a.Favorites = favorites.NewService(a.DB, a.Bus, a.Scripts)
@@ -67,7 +55,7 @@ func (a *App) buildFeatures(options FeatureOptions) (err error) {
 	a.MetricHistory = metrics.NewService(a.DB, a.Clock)
 	a.Shares = shares.NewService(a.DB, a.Bus, a.Clock, a.Commands)
 
-	mailSender := options.Senders[protocol.ChannelEmail]
+	mailSender := senders[protocol.ChannelEmail]
 	a.PasswordResetAvailable = mailSender != nil
 	a.Accounts = accounts.NewService(accounts.Dependencies{
 		DB: a.DB, Bus: a.Bus, Clock: a.Clock, Logger: a.Logger,
@@ -101,10 +89,10 @@ func (a *App) registerFeatureEvents() {
 	a.Sockets.RegisterPhoneEvent(shares.EventChanged, shares.RenderChanged)
 }
 
-func (a *App) registerFeatureJobs(options FeatureOptions) {
+func (a *App) registerFeatureJobs(senders notify.Senders) {
 	a.addSweep("check_offline", offlineCheckInterval, a.Alerts.CheckOffline)
 	// Each channel has its own sweep, so that a slow one delays no other.
-	for channel := range options.Senders {
+	for channel := range senders {
 		a.addSweep("deliver_"+string(channel), outbox.PollInterval, func(ctx context.Context) error {
 			return a.Outbox.DeliverDue(ctx, channel)
 		})

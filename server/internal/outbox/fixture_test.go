@@ -36,7 +36,7 @@ func newFixture(t *testing.T, adjustments ...func(notify.Senders)) *fixture {
 	t.Parallel()
 	f := &fixture{}
 	f.server = apitest.NewServer(t, func(options *app.Options) {
-		interceptBot(options.Features.Senders, func(notify.Destination) error {
+		interceptBot(options.Senders, func(notify.Destination) error {
 			f.botAttemptCount.Add(1)
 			if failure := f.botFailure.Load(); failure != nil {
 				return failure
@@ -44,7 +44,7 @@ func newFixture(t *testing.T, adjustments ...func(notify.Senders)) *fixture {
 			return nil
 		})
 		for _, adjust := range adjustments {
-			adjust(options.Features.Senders)
+			adjust(options.Senders)
 		}
 	})
 	f.owner = f.server.SignUp("Ann")
