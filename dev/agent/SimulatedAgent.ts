@@ -10,6 +10,7 @@ import type {
   ScriptSettingsUpdate,
   ServerMessage,
 } from '../../src/api/generated';
+import type { Clock } from './Clock';
 import { buildScript, type MachineProfile } from './profile';
 import { buildSnapshot } from './readings';
 import { simulateRun } from './simulateRun';
@@ -20,6 +21,7 @@ const WATCHED_INTERVAL_MS = 1000;
 const UNWATCHED_INTERVAL_MS = 30_000;
 
 interface AgentServices {
+  clock: Clock;
   examples: Example[];
   createId(): string;
   uploadPhoto(commandId: string): Promise<void>;
@@ -30,7 +32,7 @@ export class SimulatedAgent {
   readonly openedPanels: Panel[] = [];
 
   private send?: (message: AgentMessage) => void;
-  private snapshotTimer?: ReturnType<typeof setInterval>;
+  private cancelSnapshots?: () => void;
   private readonly claimedCommands = new Map<string, Command>();
   private readonly tasks = new Map<string, Task>();
   private readonly unacknowledgedReports = new Map<string, AgentMessage>();
@@ -56,7 +58,7 @@ export class SimulatedAgent {
 
   /** Running work continues, and its results are sent on the next connection. */
   disconnect(): void {
-    clearInterval(this.snapshotTimer);
+    this.cancelSnapshots?.();
     this.claimedCommands.clear();
     this.send = undefined;
   }
@@ -92,7 +94,7 @@ export class SimulatedAgent {
     this.raiseAlert('ip_changed', `The public IP changed from ${addresses.wanIp} to ${wanIp}.`);
   }
 
-  raiseAlert(type: AlertType, detail: string, at = new Date()): void {
+  raiseAlert(type: AlertType, detail: string, at = this.services.clock.now()): void {
     const id = this.services.createId();
     this.sendUntilAcknowledged(id, { alert: { id, type, detail, at: at.toISOString() } });
   }
@@ -103,14 +105,14 @@ export class SimulatedAgent {
   }
 
   private setWatched(watched: boolean): void {
-    clearInterval(this.snapshotTimer);
+    this.cancelSnapshots?.();
     const intervalMs = watched ? WATCHED_INTERVAL_MS : UNWATCHED_INTERVAL_MS;
-    this.snapshotTimer = setInterval(() => this.sendSnapshot(), intervalMs);
+    this.cancelSnapshots = this.services.clock.setInterval(() => this.sendSnapshot(), intervalMs);
     this.sendSnapshot();
   }
 
   private sendSnapshot(): void {
-    this.send?.({ snapshot: buildSnapshot(this.profile, new Date()) });
+    this.send?.({ snapshot: buildSnapshot(this.profile, this.services.clock.now()) });
   }
 
   private listScripts() {
@@ -148,15 +150,16 @@ export class SimulatedAgent {
   }
 
   private startCommand({ id, run, test, photo, install }: Command): void {
+    const { clock } = this.services;
     const script = this.profile.scripts.find(({ key }) => key === run?.scriptKey);
     if (script) {
       this.tasks.set(
         id,
-        simulateRun(id, script, (report) => this.reportRun(report)),
+        simulateRun(clock, id, script, (report) => this.reportRun(report)),
       );
     }
     if (test) {
-      const task = simulateTest(test, (measurements) => {
+      const task = simulateTest(clock, test, (measurements) => {
         if (!measurements.endedBy) this.send?.({ testProgress: { id, measurements } });
         else this.sendUntilAcknowledged(id, { result: { id, failure: null, measurements } });
       });

@@ -15,6 +15,7 @@ import {
 import type { Client } from '../../src/api/generated/client';
 import { zServerMessage } from '../../src/api/generated/zod.gen';
 import { createApiClient } from '../stack/apiClient';
+import { systemClock } from './Clock';
 import type { MachineProfile } from './profile';
 import { SimulatedAgent } from './SimulatedAgent';
 
@@ -31,6 +32,7 @@ export class SimulatedMac {
     examples: Example[],
   ) {
     this.agent = new SimulatedAgent(profile, {
+      clock: systemClock,
       examples,
       createId: randomUUID,
       uploadPhoto: (id) => this.uploadSamplePhoto(id),

@@ -15,7 +15,7 @@ export function getVariation(timeMs: number, phase = 0): number {
 }
 
 /** Varies a percentage within the distance to its nearer limit, 0 or 100. */
-export function varyPercent(typicalPct: number, timeMs: number, phase = 0): number {
+function varyPercent(typicalPct: number, timeMs: number, phase = 0): number {
   const rangePct = Math.min(typicalPct, 100 - typicalPct);
   return Math.round((typicalPct + rangePct * (getVariation(timeMs, phase) - 1)) * 10) / 10;
 }

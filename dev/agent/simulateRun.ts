@@ -1,4 +1,5 @@
 import type { RunReport } from '../../src/api/generated';
+import type { Clock } from './Clock';
 import type { SimulatedScript } from './profile';
 import { startTask, type Task } from './task';
 
@@ -26,24 +27,25 @@ export function buildRunReport(
 }
 
 export function simulateRun(
+  clock: Clock,
   id: string,
   script: SimulatedScript,
   onReport: (report: RunReport) => void,
 ): Task {
-  const startedAt = new Date().toISOString();
+  const startedAt = clock.now().toISOString();
   const report = (fraction: number, overrides: Partial<RunReport>) =>
     onReport(
       buildRunReport(script, { id, startedAt, output: getOutput(script, fraction), ...overrides }),
     );
 
-  return startTask({
+  return startTask(clock, {
     durationMs: script.durationMs,
     stepMs: 250,
     onProgress: (fraction) =>
       report(fraction, { state: 'running', endReason: null, exitCode: null }),
     onEnd: ({ fraction, stopped }) =>
       report(fraction, {
-        finishedAt: new Date().toISOString(),
+        finishedAt: clock.now().toISOString(),
         ...(stopped && { state: 'failed', endReason: 'stopped', exitCode: null }),
       }),
   });

@@ -1,4 +1,5 @@
 import type { TestCommand, TestMeasurements, TestPhase, TestType } from '../../src/api/generated';
+import type { Clock } from './Clock';
 import { startTask, type Task } from './task';
 
 const DEFAULT_DURATION_SEC = 3;
@@ -18,6 +19,7 @@ const PHASES: Record<TestType, [TestPhase, Partial<TestMeasurements>][]> = {
 };
 
 export function simulateTest(
+  clock: Clock,
   command: TestCommand,
   onMeasurements: (measurements: TestMeasurements) => void,
 ): Task {
@@ -44,7 +46,7 @@ export function simulateTest(
       );
   }
 
-  return startTask({
+  return startTask(clock, {
     durationMs: durationSec * 1000,
     stepMs: 250,
     onProgress: (fraction) => onMeasurements(measure(fraction)),

@@ -1,3 +1,5 @@
+import type { Clock } from './Clock';
+
 /** Simulated work that can be ended early. */
 export interface Task {
   stop(): void;
@@ -11,18 +13,19 @@ interface TaskOptions {
 }
 
 /** Reports progress every `stepMs` until `durationMs` has passed or the task is stopped. */
-export function startTask({ durationMs, stepMs, onProgress, onEnd }: TaskOptions): Task {
-  const startedAtMs = Date.now();
-  const progressTimer = setInterval(() => onProgress(getFraction()), stepMs);
-  const endTimer = setTimeout(() => endTask(false), durationMs);
+export function startTask(clock: Clock, options: TaskOptions): Task {
+  const { durationMs, stepMs, onProgress, onEnd } = options;
+  const startedAtMs = clock.now().getTime();
+  const cancelProgress = clock.setInterval(() => onProgress(getFraction()), stepMs);
+  const cancelEnd = clock.setTimeout(() => endTask(false), durationMs);
 
   function getFraction() {
-    return Math.min(1, (Date.now() - startedAtMs) / durationMs);
+    return Math.min(1, (clock.now().getTime() - startedAtMs) / durationMs);
   }
 
   function endTask(stopped: boolean) {
-    clearInterval(progressTimer);
-    clearTimeout(endTimer);
+    cancelProgress();
+    cancelEnd();
     onEnd({ fraction: stopped ? getFraction() : 1, stopped });
   }
 

@@ -1,7 +1,14 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
-import type { FieldError, PhoneEvent, PhoneMessage, ProblemCode } from '../../src/api/generated';
+import type {
+  FieldError,
+  PhoneEvent,
+  PhoneMessage,
+  ProblemCode,
+  ServerMessage,
+} from '../../src/api/generated';
 import type { SocketHandlers, Transport } from '../../src/api/transport';
+import { AdjustableClock } from './AdjustableClock';
 import { RelayProblem } from './RelayProblem';
 
 export const SESSION_TOKEN = 'relay-session-token';
@@ -33,6 +40,9 @@ function matchPath(template: string, pathname: string): Record<string, string> |
 
 /** The in-memory relay's transport, routing, clock and fault injection. */
 export class RelayCore {
+  readonly clock = new AdjustableClock();
+  /** The connected agents, by machine id. */
+  readonly agentSockets = new Map<string, (message: ServerMessage) => void>();
   watchedMachineId: string | null = null;
 
   private readonly handlers = new Map<RouteName, (request: RelayRequest) => unknown>();
@@ -41,7 +51,6 @@ export class RelayCore {
   private readonly requests: { route: RouteName; request: RelayRequest }[] = [];
   private readonly sockets = new Set<SocketHandlers>();
   private readonly clockListeners: (() => void)[] = [];
-  private clockOffsetMs = 0;
   private idCount = 0;
   private isReachable = true;
 
@@ -86,17 +95,22 @@ export class RelayCore {
     for (const socket of this.sockets) socket.onMessage(JSON.stringify(event));
   }
 
+  /** Does nothing for a machine without a connected agent. */
+  sendToAgent(machineId: string, message: ServerMessage): void {
+    this.agentSockets.get(machineId)?.(message);
+  }
+
   createId(): string {
     this.idCount += 1;
     return `00000000-0000-4000-8000-${String(this.idCount).padStart(12, '0')}`;
   }
 
   now(): Date {
-    return new Date(Date.now() + this.clockOffsetMs);
+    return this.clock.now();
   }
 
   advanceClock(durationMs: number): void {
-    this.clockOffsetMs += durationMs;
+    this.clock.advance(durationMs);
     this.emit({ clock: { now: this.now().toISOString() } });
     this.clockListeners.forEach((listener) => listener());
   }
@@ -140,12 +154,18 @@ export class RelayCore {
   }
 
   private handleMessage(socket: SocketHandlers, { token, watch }: PhoneMessage): void {
-    if (watch) this.watchedMachineId = watch.machineId;
+    if (watch) this.watchMachine(watch.machineId);
     if (token === SESSION_TOKEN) {
-      this.watchedMachineId = null;
+      this.watchMachine(null);
       this.sockets.add(socket);
       socket.onMessage(JSON.stringify({ clock: { now: this.now().toISOString() } }));
     }
+  }
+
+  private watchMachine(machineId: string | null): void {
+    if (this.watchedMachineId) this.sendToAgent(this.watchedMachineId, { watched: false });
+    this.watchedMachineId = machineId;
+    if (machineId) this.sendToAgent(machineId, { watched: true });
   }
 
   private matchRequest(config: InternalAxiosRequestConfig) {

@@ -9,7 +9,7 @@ import type {
 } from '../../src/api/generated';
 import type { RelayCore } from './RelayCore';
 
-const EXAMPLES: Example[] = [
+export const EXAMPLES: Example[] = [
   {
     id: 'keep-awake',
     name: 'Keep awake for an hour',
@@ -52,8 +52,8 @@ export function addExampleRoutes(core: RelayCore) {
     items: [...installs.values()],
     nextCursor: null,
   }));
-  core.route<InstallExampleData, Install>('POST /machines/{id}/installs', ({ path, body }) =>
-    save({
+  core.route<InstallExampleData, Install>('POST /machines/{id}/installs', ({ path, body }) => {
+    const install = save({
       id: core.createId(),
       version: 1,
       machineId: path.id,
@@ -61,8 +61,12 @@ export function addExampleRoutes(core: RelayCore) {
       state: 'queued',
       failure: null,
       createdAt: core.now().toISOString(),
-    }),
-  );
+    });
+    core.sendToAgent(path.id, { command: { id: install.id, install: body } });
+    return install;
+  });
 
-  return { updateInstall };
+  const findInstall = (id: string) => [...installs.values()].find((install) => install.id === id);
+
+  return { findInstall, updateInstall };
 }

@@ -8,15 +8,15 @@ import type {
   Machine,
   MachineList,
   OpenPanelData,
-  PairMachineData,
   RenameMachineData,
+  Snapshot,
   User,
 } from '../../src/api/generated';
+import { summarizeSnapshot } from '../../src/app/machines/summarizeSnapshot';
 import { buildDesktopProfile } from '../agent/desktopProfile';
 import type { RelayCore } from './RelayCore';
 import { RelayProblem } from './RelayProblem';
 
-export const PAIRING_CODE = 'K7M2QX9P';
 export const INVITE_CODE = 'W4HT8RNC';
 
 export function addMachineRoutes(core: RelayCore, user: User) {
@@ -35,7 +35,7 @@ export function addMachineRoutes(core: RelayCore, user: User) {
     return machine;
   }
 
-  /** Adds an online desktop with the values of the agent stand-in's profile. */
+  /** Adds an online desktop with the values of the desktop profile, and no agent. */
   function add(values: Partial<Machine> = {}): Machine {
     const { addresses, ...info } = buildDesktopProfile().info;
     return save({
@@ -70,6 +70,13 @@ export function addMachineRoutes(core: RelayCore, user: User) {
 
   const update = (id: string, values: Partial<Machine>) => save({ ...get(id), ...values });
 
+  /** Raises no event, since the phone derives the same values from the snapshot. */
+  function recordSnapshot(snapshot: Snapshot): void {
+    const { machineId } = snapshot;
+    machines.set(machineId, { ...get(machineId), summary: summarizeSnapshot(snapshot) });
+    if (core.agentSockets.has(machineId)) get(machineId).lastSeenAt = snapshot.at;
+  }
+
   function remove(machineId: string): void {
     machines.delete(machineId);
     core.emit({ machineRemoved: { machineId } });
@@ -87,12 +94,9 @@ export function addMachineRoutes(core: RelayCore, user: User) {
     'GET /machines/{id}/addresses',
     ({ path }) => ({ items: addressChanges.get(path.id) ?? [], nextCursor: null }),
   );
-  core.route<OpenPanelData, void>('POST /machines/{id}/open', ({ path }) => {
+  core.route<OpenPanelData, void>('POST /machines/{id}/open', ({ path, body }) => {
     if (!get(path.id).online) throw new RelayProblem(409, 'machine_offline');
-  });
-  core.route<PairMachineData, Machine>('POST /pair', ({ body }) => {
-    if (body.code !== PAIRING_CODE) throw new RelayProblem(404, 'code_not_found');
-    return add();
+    core.sendToAgent(path.id, { openPanel: body.panel });
   });
   core.route<JoinShareData, Machine>('POST /shares/join', ({ body }) => {
     if (body.code !== INVITE_CODE) throw new RelayProblem(404, 'code_not_found');
@@ -105,6 +109,7 @@ export function addMachineRoutes(core: RelayCore, user: User) {
     add,
     addShared,
     update,
+    recordSnapshot,
     remove,
     addressChanges,
   };

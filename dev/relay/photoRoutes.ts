@@ -38,6 +38,11 @@ export function addPhotoRoutes(core: RelayCore, getMachine: (id: string) => Mach
     });
   }
 
+  function update(id: string, values: Partial<Photo>): void {
+    const photo = photos.get(id);
+    if (photo) save({ ...photo, ...values });
+  }
+
   function updateLatest(values: Partial<Photo>): Photo {
     const [latest] = list();
     if (!latest) throw new Error('updateLatest was called before any photo was added');
@@ -54,12 +59,15 @@ export function addPhotoRoutes(core: RelayCore, getMachine: (id: string) => Mach
     const { permissions, photosEnabled } = getMachine(path.id);
     if (!permissions.canPhoto) throw new RelayProblem(403, 'forbidden');
     if (!photosEnabled) throw new RelayProblem(409, 'photos_disabled');
-    return add(path.id, { state: 'queued' });
+    const photo = add(path.id, { state: 'queued' });
+    const command = { id: photo.id, photo: { requesterName: photo.requestedByName } };
+    core.sendToAgent(path.id, { command });
+    return photo;
   });
   core.route<DeletePhotoData, void>('DELETE /photos/{id}', ({ path: { id } }) => {
     photos.delete(id);
     core.emit({ photoDeleted: { id } });
   });
 
-  return { add, updateLatest, list };
+  return { add, update, updateLatest, list };
 }

@@ -12,7 +12,7 @@ import { RelayProblem } from './RelayProblem';
 
 const HOUR_MS = 3_600_000;
 
-export function addReadingRoutes(core: RelayCore) {
+export function addReadingRoutes(core: RelayCore, onSnapshot: (snapshot: Snapshot) => void) {
   const snapshots = new Map<string, Snapshot>();
   const histories = new Map<Metric, MetricHistory>();
 
@@ -21,6 +21,7 @@ export function addReadingRoutes(core: RelayCore) {
     const previous = snapshots.get(machineId) ?? buildSnapshot(buildDesktopProfile(), core.now());
     const snapshot = { ...previous, machineId, at: core.now().toISOString(), ...values };
     snapshots.set(machineId, snapshot);
+    onSnapshot(snapshot);
     core.emit({ snapshot });
     return snapshot;
   }

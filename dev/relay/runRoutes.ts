@@ -93,14 +93,8 @@ export function addRunRoutes(core: RelayCore, { user, machines, scripts }: Areas
   const update = (id: string, values: Partial<Run>) =>
     save({ ...get(id), ...values, version: get(id).version + 1 });
 
-  const start = (id: string, output = '') =>
-    update(id, { state: 'running', startedAt: core.now().toISOString(), output });
-
   const end = (id: string, values: Partial<Run>) =>
     update(id, { finishedAt: core.now().toISOString(), ...values });
-
-  const finish = (id: string, exitCode: number) =>
-    end(id, { state: exitCode === 0 ? 'succeeded' : 'failed', endReason: 'exited', exitCode });
 
   core.onClockAdvance(() => {
     for (const { id, state, expiresAt } of list()) {
@@ -114,14 +108,17 @@ export function addRunRoutes(core: RelayCore, { user, machines, scripts }: Areas
     const script = scripts.get(path.id);
     if (!machines.get(script.machineId).permissions.canRun)
       throw new RelayProblem(403, 'forbidden');
-    return queue(script);
+    const run = queue(script);
+    core.sendToAgent(script.machineId, { command: { id: run.id, run: { scriptKey: script.id } } });
+    return run;
   });
   core.route<GetRunData, Run>('GET /runs/{id}', ({ path }) => get(path.id));
-  core.route<StopRunData, Run>('POST /runs/{id}/stop', ({ path: { id } }) =>
-    get(id).state === 'running'
-      ? update(id, { stopRequested: true })
-      : end(id, { state: 'failed', endReason: 'cancelled' }),
-  );
+  core.route<StopRunData, Run>('POST /runs/{id}/stop', ({ path: { id } }) => {
+    const { state, machineId } = get(id);
+    if (state === 'queued') return end(id, { state: 'failed', endReason: 'cancelled' });
+    core.sendToAgent(machineId, { stop: { id } });
+    return update(id, { stopRequested: true });
+  });
   core.route<ListRunsData, RunList>('GET /runs', ({ query: { cursor, limit, ...filter } }) => {
     const matches = list().filter((run) =>
       Object.entries(filter).every(([field, value]) => run[field as keyof Run] === value),
@@ -135,5 +132,5 @@ export function addRunRoutes(core: RelayCore, { user, machines, scripts }: Areas
     core.emit({ runsDeleted: { machineId: path.id } });
   });
 
-  return { list, add, queue, update, start, end, finish };
+  return { find: (id: string) => runs.get(id), list, add, queue, update };
 }

@@ -9,6 +9,7 @@ import type {
   ScriptList,
   UpdateScriptData,
 } from '../../src/api/generated';
+import { zScriptSettings } from '../../src/api/generated/zod.gen';
 import { buildScript } from '../agent/profile';
 import type { RelayCore } from './RelayCore';
 import { RelayProblem } from './RelayProblem';
@@ -68,9 +69,12 @@ export function addScriptRoutes(core: RelayCore) {
   }));
   core.route<GetScriptData, Script>('GET /scripts/{id}', ({ path }) => get(path.id));
   core.route<UpdateScriptData, Script>('PATCH /scripts/{id}', ({ path, body }) => {
-    const { revision } = get(path.id);
-    if (body.revision !== revision) throw new RelayProblem(409, 'revision_conflict');
-    return update(path.id, { ...body, revision: revision + 1 });
+    if (body.revision !== get(path.id).revision) throw new RelayProblem(409, 'revision_conflict');
+    const script = update(path.id, { ...body, revision: get(path.id).revision + 1 });
+    const { id: key, revision } = script;
+    const items = [{ key, revision, settings: zScriptSettings.parse(script) }];
+    core.sendToAgent(script.machineId, { scriptSettings: { items } });
+    return script;
   });
   core.route<PreviewScheduleData, SchedulePreview>('POST /schedules/preview', () => preview);
 

@@ -63,14 +63,23 @@ export function addTestRoutes(core: RelayCore) {
     if (list().some(({ state }) => state === 'queued' || state === 'running')) {
       throw new RelayProblem(409, 'test_already_running');
     }
-    return add(path.id, body.type, { plannedDurationSec: body.durationSec ?? null });
+    const { type, durationSec = null } = body;
+    const test = add(path.id, type, { plannedDurationSec: durationSec });
+    core.sendToAgent(path.id, { command: { id: test.id, test: { type, durationSec } } });
+    return test;
   });
   core.route<StopTestData, TestReport>('POST /tests/{id}/stop', ({ path }) => {
     const test = tests.get(path.id);
+    if (test) core.sendToAgent(test.machineId, { stop: { id: test.id } });
     return test?.state === 'queued'
       ? update(test, { state: 'failed', failure: 'cancelled' })
       : update(test, { stopRequested: true });
   });
 
-  return { add, updateLatest: (values: Partial<TestReport>) => update(list()[0], values) };
+  return {
+    find: (id: string) => tests.get(id),
+    add,
+    update,
+    updateLatest: (values: Partial<TestReport>) => update(list()[0], values),
+  };
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { listMachines, type Machine, type Snapshot } from '../../api/generated';
 import { zMachine } from '../../api/generated/zod.gen';
-import { readMetric } from '../readings/metrics';
 import { defineResource } from '../resources/definition';
 import { removeItem, replaceItem, upsertItem } from '../resources/items';
+import { summarizeSnapshot } from './summarizeSnapshot';
 
 function applySnapshot(machine: Machine, snapshot: Snapshot): Machine {
   if (Date.parse(snapshot.at) < Date.parse(machine.lastSeenAt)) return machine;
@@ -12,15 +12,7 @@ function applySnapshot(machine: Machine, snapshot: Snapshot): Machine {
     ...machine,
     online: true,
     lastSeenAt: snapshot.at,
-    summary: {
-      at: snapshot.at,
-      cpuPct: snapshot.cpuPct,
-      memUsedPct: readMetric(snapshot, 'memory'),
-      storageUsedPct: readMetric(snapshot, 'storage'),
-      batteryPct: snapshot.battery?.pct ?? null,
-      charging: snapshot.battery?.charging ?? false,
-      uptimeSec: snapshot.uptimeSec,
-    },
+    summary: summarizeSnapshot(snapshot),
   };
 }
 

@@ -62,7 +62,9 @@ describe('a script tile', () => {
 
   test('opens the active run on a tap, and starts no second one', async () => {
     const { relay, script } = await openWithScriptFavorite();
-    await actAndFlush(() => relay.runs.start(relay.runs.queue(script).id, 'Copying files'));
+    await actAndFlush(() =>
+      relay.runs.queue(script, { state: 'running', output: 'Copying files' }),
+    );
 
     await pressControl(SCRIPT_TILE);
 
@@ -89,9 +91,13 @@ describe('a script tile', () => {
   test.each([
     ['Tap to run', 'surfaceRaised', () => {}],
     ['Queued', 'accent', (runs, script) => runs.queue(script)],
-    ['Running', 'running', (runs, script) => runs.start(runs.queue(script).id)],
-    ['Succeeded just now', 'success', (runs, script) => runs.finish(runs.queue(script).id, 0)],
-    ['Failed just now', 'danger', (runs, script) => runs.finish(runs.queue(script).id, 1)],
+    ['Running', 'running', (runs, script) => runs.queue(script, { state: 'running' })],
+    ['Succeeded just now', 'success', (runs, script) => runs.add(script)],
+    [
+      'Failed just now',
+      'danger',
+      (runs, script) => runs.add(script, { state: 'failed', exitCode: 1 }),
+    ],
   ])('reads "%s" on the color %s', async (status, colorName, changeState) => {
     const { relay, script } = await openWithScriptFavorite();
 
@@ -105,7 +111,7 @@ describe('a script tile', () => {
 
   test('returns to idle half a day after a success', async () => {
     const app = await openWithScriptFavorite();
-    await actAndFlush(() => app.relay.runs.finish(app.relay.runs.queue(app.script).id, 0));
+    await actAndFlush(() => app.relay.runs.add(app.script));
 
     await app.advanceClock(13 * 3_600_000);
 

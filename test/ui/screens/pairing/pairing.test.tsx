@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { INVITE_CODE, PAIRING_CODE } from '../../../../dev/relay/machineRoutes';
+import { PAIRING_CODE } from '../../../../dev/relay/agents';
+import { INVITE_CODE } from '../../../../dev/relay/machineRoutes';
 import { fillField } from '../../../support/fillField';
 import { pressControl } from '../../../support/pressControl';
 import { renderApp } from '../../../support/renderApp';

@@ -98,7 +98,7 @@ test('the end of the user’s run is announced once, with a haptic', async () =>
   const { id } = relay.runs.queue(script);
   const app = await openTab('Scripts');
 
-  await actAndFlush(() => relay.emit({ run: relay.runs.finish(id, 0) }));
+  await actAndFlush(() => relay.emit({ run: relay.runs.update(id, { state: 'succeeded' }) }));
 
   expect(screen.getByText('Back up projects: succeeded')).toBeOnTheScreen();
   expect(app.platform.haptics.calls).toEqual(['success']);
@@ -125,7 +125,7 @@ test('Stop cancels a queued run', async () => {
 
 test('Stop stays busy until the agent ends a running run', async () => {
   const { relay, script, openTab } = createScriptFixture();
-  relay.runs.start(relay.runs.queue(script).id);
+  relay.runs.queue(script, { state: 'running', startedAt: relay.now().toISOString() });
   await openTab('Scripts');
 
   await pressControl(STOP_BUTTON);
