@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/createApiClient';
-import { signOut, type Session as SessionResponse, type User } from '../api/generated';
+import type { Session as SessionResponse, User } from '../api/generated';
 import type { Client } from '../api/generated/client';
 import type { Platform } from '../platform/types';
 import { AccountCache, deleteCaches } from '../storage/AccountCache';
@@ -12,6 +12,7 @@ import {
   type Credentials,
 } from '../storage/credentials';
 import { loadServerAddress, saveServerAddress } from '../storage/preferences';
+import { SignOutQueue } from './auth/SignOutQueue';
 import type { Dependencies } from './dependencies';
 import { Session } from './session';
 
@@ -26,16 +27,20 @@ export class Runtime {
   readonly store = createStore<RuntimeState>(() => ({ status: 'starting' }));
   readonly platform: Platform;
   readonly appVersion: string;
+  private readonly signOutQueue: SignOutQueue;
   private cache: AccountCache | undefined;
 
   constructor(private readonly dependencies: Dependencies) {
     this.platform = dependencies.platform;
     this.appVersion = dependencies.appVersion;
+    this.signOutQueue = new SignOutQueue(dependencies);
   }
 
-  /** Restores the stored session without using the network. */
+  /** Restores the stored session without waiting for the network. */
   readonly start = async (): Promise<void> => {
     const { secureStorage, plainStorage, defaultServerAddress } = this.dependencies;
+    // An unreadable queue must not prevent the start.
+    void Promise.allSettled([this.signOutQueue.restore()]);
     try {
       const credentials = await loadCredentials(secureStorage);
       if (credentials) return await this.openSession(credentials);
@@ -53,11 +58,11 @@ export class Runtime {
     await this.start();
   };
 
-  /** Revokes the session on the server, if it is reachable, without waiting for its answer. */
+  /** Ends the session on this phone at once, and on the server as soon as it is reachable. */
   readonly signOut = async (): Promise<void> => {
     const state = this.store.getState();
     if (state.status !== 'signedIn') return;
-    void Promise.allSettled([signOut({ client: state.session.client })]);
+    await Promise.allSettled([this.signOutQueue.add(state.session.credentials)]);
     await this.endSession();
   };
 
@@ -77,6 +82,7 @@ export class Runtime {
     await saveServerAddress(this.dependencies.plainStorage, serverAddress);
     await saveCredentials(this.dependencies.secureStorage, credentials);
     await this.openSession(credentials, user);
+    this.signOutQueue.sendRequests();
   }
 
   private async openSession(credentials: Credentials, user?: User): Promise<void> {
@@ -98,7 +104,8 @@ export class Runtime {
     if (state.status !== 'signedIn' || state.session !== session) return;
     session.stop();
     this.cache?.close();
-    this.setState({ status: 'signedOut', serverAddress: session.serverAddress, hasSessionExpired });
+    const { serverAddress } = session.credentials;
+    this.setState({ status: 'signedOut', serverAddress, hasSessionExpired });
     await Promise.allSettled([
       removeCredentials(this.dependencies.secureStorage),
       deleteCaches(this.dependencies.plainStorage),

@@ -14,6 +14,7 @@ import { Connection } from './Connection';
 import type { Dependencies } from './dependencies';
 import { favoritesResource } from './favorites/favoritesResource';
 import { machinesResource } from './machines/machinesResource';
+import { SnapshotPrefetcher } from './readings/SnapshotPrefetcher';
 import type { ResourceDefinition } from './resources/definition';
 import { ResourceRegistry } from './resources/ResourceRegistry';
 
@@ -27,8 +28,7 @@ interface SessionOptions {
 
 /** One signed-in account. It uses the network only between `start` and `stop`, in the foreground. */
 export class Session {
-  readonly serverAddress: string;
-  readonly token: string;
+  readonly credentials: Credentials;
   readonly client: Client;
   readonly connection: Connection;
   readonly clock = { now: () => this.connection.now() };
@@ -48,8 +48,7 @@ export class Session {
   constructor({ dependencies, credentials, cache, onUnauthorized }: SessionOptions) {
     const { serverAddress, token } = credentials;
     const { platform, transport } = dependencies;
-    this.serverAddress = serverAddress;
-    this.token = token;
+    this.credentials = credentials;
     this.platform = platform;
     this.cache = cache;
     this.connection = new Connection(cache);
@@ -84,10 +83,15 @@ export class Session {
 
   start(): void {
     const machines = this.getResource(machinesResource, {});
+    const prefetcher = new SnapshotPrefetcher(
+      this.resources,
+      () => machines.store.getState().data ?? [],
+    );
     this.subscriptions = [
       machines.store.subscribe((state, previous) =>
         this.clearInaccessibleData(previous.data ?? [], state.data ?? []),
       ),
+      machines.onFetch(() => void prefetcher.prefetchSnapshots()),
       machines.retain(),
       // Favorites must work offline even if their tab has never been opened.
       this.getResource(favoritesResource, {}).retain(),

@@ -4,6 +4,7 @@ import { parseJson } from './parseJson';
 import type { SecureStorage } from './types';
 
 const CREDENTIALS_KEY = 'hostdeck.v1.credentials';
+const PENDING_SIGN_OUTS_KEY = 'hostdeck.v1.pending-sign-outs';
 
 const credentialsSchema = z.object({
   serverAddress: z.string(),
@@ -25,4 +26,15 @@ export function saveCredentials(storage: SecureStorage, credentials: Credentials
 
 export function removeCredentials(storage: SecureStorage): Promise<void> {
   return storage.removeItem(CREDENTIALS_KEY);
+}
+
+/** The credentials of sessions that still have to be revoked on their server. */
+export async function loadPendingSignOuts(storage: SecureStorage): Promise<Credentials[]> {
+  return parseJson(await storage.getItem(PENDING_SIGN_OUTS_KEY), z.array(credentialsSchema)) ?? [];
+}
+
+export function savePendingSignOuts(storage: SecureStorage, items: Credentials[]): Promise<void> {
+  return items.length === 0
+    ? storage.removeItem(PENDING_SIGN_OUTS_KEY)
+    : storage.setItem(PENDING_SIGN_OUTS_KEY, JSON.stringify(items));
 }

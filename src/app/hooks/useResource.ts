@@ -1,14 +1,8 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { toApiError, type ApiError } from '../../api/errors';
-import {
-  appendPage,
-  type Page,
-  type PagedResourceDefinition,
-  type ResourceDefinition,
-} from '../resources/definition';
+import type { ResourceDefinition } from '../resources/definition';
 import { useSession } from './useSession';
 
 /** Keeps a resource current without rendering when it changes. */
@@ -61,39 +55,4 @@ export function useResource<Data, Params extends object>(
   const status = useResourceStatus(definition, params);
   const data = useStore(useSession().getResource(definition, params).store, (state) => state.data);
   return { ...status, data };
-}
-
-export function usePagedResource<Data extends Page, Params extends object>(
-  definition: PagedResourceDefinition<Data, Params>,
-  params: Params,
-) {
-  const result = useResource(definition, params);
-  const resource = useSession().getResource(definition, params);
-  const [isLoadingMore, setIsLoadingMore] = useState(false);
-  const [loadMoreError, setLoadMoreError] = useState<ApiError>();
-  // A list can report its end twice before the next render.
-  const isRequestPending = useRef(false);
-
-  async function loadMore(): Promise<void> {
-    if (isRequestPending.current || !result.data?.nextCursor) return;
-    isRequestPending.current = true;
-    setIsLoadingMore(true);
-    setLoadMoreError(undefined);
-    try {
-      await resource.waitForRefresh();
-      const { data } = resource.store.getState();
-      const cursor = data?.nextCursor;
-      if (!cursor) return;
-      await resource.load(async (request) =>
-        appendPage(data, await definition.fetchPage(request, params, cursor)),
-      );
-    } catch (error) {
-      setLoadMoreError(toApiError(error));
-    } finally {
-      isRequestPending.current = false;
-      setIsLoadingMore(false);
-    }
-  }
-
-  return { ...result, loadMore, isLoadingMore, loadMoreError };
 }

@@ -1,6 +1,6 @@
 import type { Machine } from '../../api/generated';
 
-const OFFLINE_AFTER_MS = 90_000;
+export const OFFLINE_AFTER_MS = 90_000;
 
 /** `machine.online` was true when it was fetched; this also ages it to `now`. */
 export function isMachineOnline(machine: Machine, now: Date): boolean {

@@ -14,6 +14,7 @@ export async function removePhoto(session: Session, photoId: string): Promise<vo
   session.publish({ photoDeleted: { id: photoId } });
 }
 
-export function getImageSource({ serverAddress, token }: Session, imageUri: string) {
+export function getImageSource(session: Session, imageUri: string) {
+  const { serverAddress, token } = session.credentials;
   return { uri: serverAddress + imageUri, headers: { Authorization: `Bearer ${token}` } };
 }

@@ -10,8 +10,9 @@ export const photosResource = definePagedResource<PhotoList, { machineId: string
   fetchPage: async (request, { machineId }, cursor) =>
     (await listPhotos({ ...request, path: { id: machineId }, query: { cursor } })).data,
   applyEvent(page, { photo, photoDeleted }, { machineId }) {
-    if (photoDeleted) return { ...page, items: removeItem(page.items, photoDeleted.id) };
-    if (photo?.machineId !== machineId) return page;
-    return { ...page, items: upsertItem(page.items, photo, 'start') };
+    let { items } = page;
+    if (photoDeleted) items = removeItem(items, photoDeleted.id);
+    if (photo?.machineId === machineId) items = upsertItem(items, photo, 'start');
+    return items === page.items ? page : { ...page, items };
   },
 });

@@ -32,6 +32,7 @@ interface PendingRequest<Data> {
 export class Resource<Data, Params> {
   readonly store: StoreApi<ResourceState<Data>>;
   private readonly pendingRequests = new Set<PendingRequest<Data>>();
+  private readonly fetchListeners = new Set<() => void>();
   private latestRefresh: Promise<void> = Promise.resolve();
   private retainCount = 0;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
@@ -51,6 +52,8 @@ export class Resource<Data, Params> {
   retain(): () => void {
     this.retainCount += 1;
     if (this.retainCount === 1) {
+      // The failure of an earlier visit says nothing about the request that starts now.
+      if (this.store.getState().error) this.store.setState({ error: undefined });
       void this.refresh();
       const intervalMs = this.definition.refetchIntervalMs;
       if (intervalMs) this.pollTimer = setInterval(() => void this.refresh(), intervalMs);
@@ -59,6 +62,12 @@ export class Resource<Data, Params> {
       this.retainCount -= 1;
       if (this.retainCount === 0) clearInterval(this.pollTimer);
     };
+  }
+
+  /** Calls `listener` after each response is stored. Events do not call it. */
+  onFetch(listener: () => void): () => void {
+    this.fetchListeners.add(listener);
+    return () => void this.fetchListeners.delete(listener);
   }
 
   /** Fetches the data in place of any pending request. A failure is stored, not thrown. */
@@ -92,6 +101,7 @@ export class Resource<Data, Params> {
       if (signal.aborted) return;
       const data = request.updates.reduce((current, update) => update(current), response as Data);
       this.setState({ data, error: undefined });
+      this.fetchListeners.forEach((listener) => listener());
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {
@@ -136,12 +146,12 @@ export class Resource<Data, Params> {
   }
 
   private setState(state: ResourceState<Data>): void {
-    const { cacheSchema, isCacheable } = this.definition;
+    const { cacheSchema, selectCached } = this.definition;
     const { cache } = this.environment;
     if (state.data === undefined) {
       cache.remove((key) => key === this.cacheKey);
-    } else if (cacheSchema && (isCacheable?.(state.data) ?? true)) {
-      cache.write(this.cacheKey, state.data);
+    } else if (cacheSchema) {
+      cache.write(this.cacheKey, selectCached?.(state.data) ?? state.data);
     }
     this.store.setState(state);
   }

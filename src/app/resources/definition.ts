@@ -18,8 +18,8 @@ export interface ResourceDefinition<Data, Params> {
   name: string;
   /** When set, the data is stored on the phone and checked against this schema when it is read. */
   cacheSchema?: ZodType<Data>;
-  /** Exempts some values from being stored. */
-  isCacheable?(data: Data): boolean;
+  /** The part of `data` that is stored. All of it by default. */
+  selectCached?(data: Data): Data;
   /** Polls at this interval while the data is on screen. */
   refetchIntervalMs?: number;
   fetch(request: RequestContext, params: Params, current: Data | undefined): Promise<Data>;
@@ -61,7 +61,11 @@ export function definePagedResource<Data extends Page, Params = ResourceParams>(
 ): PagedResourceDefinition<Data, Params> {
   return {
     ...definition,
-    isCacheable: (data) => data.items.length <= MAX_CACHED_ITEM_COUNT,
+    // The cursor of a shortened list is unknown until the refetch that follows each start.
+    selectCached: (data) =>
+      data.items.length > MAX_CACHED_ITEM_COUNT
+        ? { ...data, items: data.items.slice(0, MAX_CACHED_ITEM_COUNT), nextCursor: null }
+        : data,
     // Refetches as many items as are held, so that the list keeps its scroll position.
     async fetch(request, params, current) {
       const heldCount = current?.items.length ?? 0;

@@ -3,6 +3,7 @@ import { zRunList } from '../../api/generated/zod.gen';
 import { definePagedResource, defineResource } from '../resources/definition';
 import { selectNewer } from '../resources/items';
 import { applyRunToList, type RunFilter } from './applyRunToList';
+import { isRunActive } from './runState';
 
 export const RECENT_RUN_COUNT = 14;
 
@@ -20,7 +21,11 @@ export const runResource = defineResource<Run, { machineId: string; runId: strin
 const historyDefinition = {
   fetchPage: async (request, filter, cursor) =>
     (await listRuns({ ...request, query: { ...filter, cursor } })).data,
-  applyEvent: (list, event, filter) => applyRunToList(list, event.run, filter),
+  // The refetch after a deletion reaches only a list that is on screen, and may fail.
+  applyEvent: (list, event, filter) =>
+    isHistoryDeleted(event, filter)
+      ? { items: list.items.filter(isRunActive), nextCursor: null }
+      : applyRunToList(list, event.run, filter),
   isInvalidatedBy: isHistoryDeleted,
 } satisfies Partial<ReturnType<typeof definePagedResource<RunList, RunFilter>>>;
 

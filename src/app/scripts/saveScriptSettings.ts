@@ -3,12 +3,19 @@ import { getScript, updateScript, type Script, type ScriptSettings } from '../..
 import type { Session } from '../session';
 import { hasSameSettings } from './scriptDraft';
 
-/** Rejects with revision_conflict when the server holds another revision than `script.revision`. */
+interface SettingsEdit {
+  /** The stored settings that the user saw. */
+  baseSettings: ScriptSettings;
+  settings: ScriptSettings;
+}
+
+/** Rejects with revision_conflict when the server holds neither `baseSettings` nor `settings`. */
 export async function saveScriptSettings(
   session: Session,
   script: Script,
-  settings: ScriptSettings,
+  edit: SettingsEdit,
 ): Promise<void> {
+  const { baseSettings, settings } = edit;
   const request = { client: session.client, path: { id: script.id } };
   try {
     const { data } = await updateScript({
@@ -21,6 +28,11 @@ export async function saveScriptSettings(
     // The stored script tells another phone's edit from this phone's own write whose response was lost.
     const { data: storedScript } = await getScript(request);
     session.publish({ script: storedScript });
-    if (!hasSameSettings(storedScript, settings)) throw error;
+    if (hasSameSettings(storedScript, settings)) return;
+    // Another phone changed the settings and restored them, so only the revision differs.
+    const isReverted =
+      storedScript.revision > script.revision && hasSameSettings(storedScript, baseSettings);
+    if (!isReverted) throw error;
+    await saveScriptSettings(session, storedScript, edit);
   }
 }

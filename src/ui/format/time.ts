@@ -5,22 +5,31 @@ import { secondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
+import { parse } from 'date-fns/parse';
 
 import { formatDuration } from './duration';
 
-/** An ISO string, epoch milliseconds or a Date. A TZDate is formatted in its own zone. */
+/** An ISO string, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
 
 const NAMED_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-/** "02:30" */
-export function formatClock(instant: Instant): string {
-  return format(instant, 'HH:mm');
+/** A day without a DST change, so that every time of day exists on it. */
+const REFERENCE_DATE = new Date(2024, 0, 15);
+
+/** "14:30" or "2:30 PM" */
+export function formatClock(instant: Instant, is24Hour: boolean): string {
+  return format(instant, is24Hour ? 'HH:mm' : 'h:mm a');
 }
 
-/** "02:34:12" */
-export function formatClockWithSeconds(instant: Instant): string {
-  return format(instant, 'HH:mm:ss');
+/** "14:34:12" or "2:34:12 PM" */
+export function formatClockWithSeconds(instant: Instant, is24Hour: boolean): string {
+  return format(instant, is24Hour ? 'HH:mm:ss' : 'h:mm:ss a');
+}
+
+/** `formatClock` for a time in the API's HH:mm form. */
+export function formatTimeOfDay(timeOfDay: string, is24Hour: boolean): string {
+  return is24Hour ? timeOfDay : formatClock(parse(timeOfDay, 'HH:mm', REFERENCE_DATE), false);
 }
 
 /** "13 Jan", with the year when it is not the year of `now`. */
@@ -38,13 +47,13 @@ export function formatDay(instant: Instant, now: Instant): string {
 }
 
 /** "Today at 02:34", "Friday at 14:12" */
-export function formatDayAndClock(instant: Instant, now: Instant): string {
-  return `${formatDay(instant, now)} at ${formatClock(instant)}`;
+export function formatDayAndClock(instant: Instant, now: Instant, is24Hour: boolean): string {
+  return `${formatDay(instant, now)} at ${formatClock(instant, is24Hour)}`;
 }
 
-/** "as of 09:32", with the date when it is not today: "as of 09:32, 8 Jan". */
+/** "as of 09:32", always in 24-hour form, with the date when it is not today: "as of 09:32, 8 Jan". */
 export function formatAsOf(instant: Instant, now: Instant): string {
-  const text = `as of ${formatClock(instant)}`;
+  const text = `as of ${formatClock(instant, true)}`;
   return isSameDay(instant, now) ? text : `${text}, ${formatDate(instant, now)}`;
 }
 

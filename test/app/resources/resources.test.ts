@@ -87,6 +87,17 @@ test('refetches on an invalidating event only while it is retained', async () =>
   expect(requests).toHaveLength(2);
 });
 
+test('drops the error of an earlier request when it is retained again', async () => {
+  const { resource, requests, getState } = await createRunsResource();
+  const refresh = resource.refresh();
+  requests[0].reject(new ApiError('timeout'));
+  await refresh;
+
+  resource.retain();
+
+  expect(getState().error).toBeUndefined();
+});
+
 test('clearMachine empties memory and cache, and discards a pending response', async () => {
   const { cache, registry, resource, requests, getState } = await createRunsResource();
   resource.setData([{ id: 'a' }]);

@@ -9,7 +9,13 @@ test.each([
   ['week', 7 * 24 * 60, ['Now', 'Mon', 'Sun', 'Sat', 'Fri', 'Thu', 'Wed', 'Tue']],
   ['month', 30 * 24 * 60, ['Now', '11 Jan', '4 Jan', '28 Dec', '21 Dec', '14 Dec']],
 ])('the ticks of the range "%s" are at round times', (range, minuteCount, expected) => {
-  const ticks = buildTimeTicks(range, to - minuteCount * 60_000, to);
+  const ticks = buildTimeTicks(range, { from: to - minuteCount * 60_000, to }, true);
 
   expect(ticks.map(({ label }) => label)).toEqual(expected);
+});
+
+test('the ticks of a day follow a 12-hour clock', () => {
+  const ticks = buildTimeTicks('day', { from: to - 24 * 3_600_000, to }, false);
+
+  expect(ticks.map(({ label }) => label)).toEqual(['Now', '6 AM', '12 AM', '6 PM', '12 PM']);
 });

@@ -147,6 +147,15 @@ describe('an edit from another phone', () => {
     expect(script.timeOfDay).toBe('07:15');
   });
 
+  test('does not block Save when it was reverted unseen', async () => {
+    const { relay, script } = await openWithWeekendDraft();
+    relay.scripts.store(script.id, { revision: 3 });
+
+    await pressControl('Save');
+
+    expect(script).toMatchObject({ weekdays: [0, 6], revision: 4 });
+  });
+
   test('can replace the draft', async () => {
     await openWithConflict();
 

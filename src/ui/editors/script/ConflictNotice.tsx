@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Script } from '../../../api/generated';
-import { usePlatform } from '../../../app/hooks/useRuntime';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { joinDetails } from '../../format';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function ConflictNotice({ script, onKeepDraft, onLoadStored }: Props) {
-  const schedule = describeSchedule(script, usePlatform().uses24HourClock());
+  const schedule = describeSchedule(script, useIs24Hour());
   return (
     <View style={styles.notice}>
       <Text role="alert" aria-live="polite" weight="semibold" color="warning">

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { ScriptSettings } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useNow } from '../../../app/hooks/useNow';
 import { useResource } from '../../../app/hooks/useResource';
-import { usePlatform } from '../../../app/hooks/useRuntime';
 import { findClockChange } from '../../../app/scripts/findClockChange';
 import { schedulePreviewResource } from '../../../app/scripts/schedulePreviewResource';
 import { isTimeOfDay } from '../../../app/scripts/scriptDraft';
@@ -14,8 +14,7 @@ import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { formatDay, formatTimeUntil, joinDetails } from '../../format';
-import { formatTimeOfDay } from '../../screens/scripts/describeSchedule';
+import { formatDay, formatTimeOfDay, formatTimeUntil, joinDetails } from '../../format';
 import { space, typography } from '../../theme';
 import { explainClockChange } from './describeTimeZone';
 import type { ScriptMachine } from './types';
@@ -59,7 +58,7 @@ interface RunPreviewProps {
 function RunPreview({ isPhoneTime, ...schedule }: RunPreviewProps) {
   const { data, error, refresh } = useResource(schedulePreviewResource, schedule);
   const now = useNow();
-  const is24Hour = usePlatform().uses24HourClock();
+  const is24Hour = useIs24Hour();
 
   if (!data && error) {
     return (

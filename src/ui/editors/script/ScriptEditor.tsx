@@ -4,8 +4,8 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useIsOffline } from '../../../app/hooks/useConnection';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useIsMachineOnline } from '../../../app/hooks/useMachine';
-import { usePlatform } from '../../../app/hooks/useRuntime';
 import { usesThreshold } from '../../../app/scripts/scriptDraft';
 import { Banner } from '../../components/Banner';
 import { Divider } from '../../components/Divider';
@@ -30,7 +30,7 @@ export function ScriptEditor({ script, machine, frame }: ScriptSheetProps) {
   const { showToast } = useFeedback();
   const isMachineOnline = useIsMachineOnline(script.machineId);
   const isPhoneOffline = useIsOffline();
-  const is24Hour = usePlatform().uses24HourClock();
+  const is24Hour = useIs24Hour();
   const [openSection, setOpenSection] = useState<'trigger' | 'advanced' | null>(null);
   const editor = useScriptEditor(script, machine.kind, () => {
     showToast(isMachineOnline ? 'Saved' : `Saved. It applies when ${machine.name} is back online.`);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useNow } from '../../../app/hooks/useNow';
 import { usePlatform } from '../../../app/hooks/useRuntime';
 import { isTimeOfDay } from '../../../app/scripts/scriptDraft';
@@ -11,17 +12,17 @@ import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatTimeOfDay } from '../../screens/scripts/describeSchedule';
+import { formatTimeOfDay } from '../../format';
 import { colors, maxControlFontScale, radius, space } from '../../theme';
 import { describeMachineTime } from './describeTimeZone';
 import type { FieldProps, ScriptMachine } from './types';
 
 export function TimeField({ control, machine }: FieldProps & { machine: ScriptMachine }) {
-  const { TimePicker, uses24HourClock } = usePlatform();
+  const { TimePicker } = usePlatform();
   const { field, fieldState } = useController({ control, name: 'timeOfDay' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const now = useNow();
-  const is24Hour = uses24HourClock();
+  const is24Hour = useIs24Hour();
   const timeOfDay = isTimeOfDay(field.value) ? field.value : null;
   const timeText = timeOfDay === null ? '--:--' : formatTimeOfDay(timeOfDay, is24Hour);
   const zoneText = describeMachineTime(machine, timeOfDay, now, is24Hour);

@@ -1,7 +1,6 @@
 import type { ClockChange } from '../../../app/scripts/findClockChange';
 import { convertTimeOfDay, isTimeZoneSupported } from '../../../app/scripts/wallClock';
-import { formatDate } from '../../format';
-import { formatTimeOfDay } from '../../screens/scripts/describeSchedule';
+import { formatDate, formatTimeOfDay } from '../../format';
 import type { ScriptMachine } from './types';
 
 /** "New York" for America/New_York. */

@@ -33,7 +33,8 @@ export function useScriptEditor(script: Script, machineKind: MachineKind, onSave
 
   const saveDraft = form.handleSubmit(async (draft) => {
     try {
-      await saveScriptSettings(session, script, toSettings(draft));
+      const edit = { baseSettings: baseScript, settings: toSettings(draft) };
+      await saveScriptSettings(session, script, edit);
       onSaved();
     } catch (error) {
       // A conflict has updated `script`, and `hasConflict` reports it.

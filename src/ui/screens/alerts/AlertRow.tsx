@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Alert } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -22,8 +23,9 @@ interface Props {
 const RECOVERY_APPEARANCE = { icon: MonitorCheck, color: 'success' } as const;
 
 export const AlertRow = memo(function AlertRow({ alert, dayTitle }: Props) {
+  const is24Hour = useIs24Hour();
   const { icon, color } = alert.isRecovery ? RECOVERY_APPEARANCE : ALERT_TYPES[alert.type];
-  const clock = formatClock(alert.at);
+  const clock = formatClock(alert.at, is24Hour);
   return (
     <View style={styles.container}>
       {dayTitle !== undefined && <SectionTitle title={dayTitle} />}

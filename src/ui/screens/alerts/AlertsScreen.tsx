@@ -14,7 +14,7 @@ import { alertsResource } from '../../../app/alerts/alertsResource';
 import { markInboxRead } from '../../../app/alerts/inboxActions';
 import { useNow } from '../../../app/hooks/useNow';
 import { usePushPermission } from '../../../app/hooks/usePushPermission';
-import { usePagedResource } from '../../../app/hooks/useResource';
+import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import { useSession } from '../../../app/hooks/useSession';
 import { EmptyState } from '../../components/EmptyState';
 import { ListView } from '../../components/ListView';

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { RaisedButton } from '../../components/RaisedButton';
 import { space } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useTakePhoto } from '../photos/useTakePhoto';
 import { CopyIpSheet } from '../shortcuts/CopyIpSheet';
 import { TEST_TYPE_ORDER, TEST_TYPES } from '../tests/testLabels';
 import type { TestLauncher } from '../tests/useTestLauncher';
-import { useIsNarrow } from './useIsNarrow';
 
 interface Props {
   machineId: string;
@@ -51,7 +51,7 @@ export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
 
 function ActionKey({ label, ...props }: ComponentProps<typeof RaisedButton>) {
   // When some labels need two lines, all take two, so that the icons stay level.
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow('dashboard');
   return (
     <RaisedButton
       size="tile"

@@ -9,7 +9,7 @@ import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import type { StackParams } from '../../navigation/routes';
 import { space, type ColorName } from '../../theme';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 export interface TileProps {
   machineId: string;
@@ -30,7 +30,7 @@ interface Props {
 
 export function Tile({ title, icon, color, summary, detail, note, isWide, children }: Props) {
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow('dashboard');
   return (
     <Card
       accessibilityLabel={`${title}: ${summary}`}

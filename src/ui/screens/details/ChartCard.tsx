@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useIsMachineOnline } from '../../../app/hooks/useMachine';
 import { readMetric } from '../../../app/readings/metrics';
 import { useSnapshotValue } from '../../../app/readings/useSnapshotValue';
@@ -39,8 +40,9 @@ function resolveSelection(series: ChartSeries, time: number | null): ChartSelect
   return { time: point?.time ?? time, point };
 }
 
-export function ChartCard({ machineId, markers, ...chart }: Props) {
-  const { metric, range, series } = chart;
+export function ChartCard({ machineId, metric, range, series, markers }: Props) {
+  const is24Hour = useIs24Hour();
+  const chart = { metric, range, series, is24Hour };
   const navigation = useNavigation();
   const [selectedTime, setSelectedTime] = useState<number | null>(null);
   const latestValue = useSnapshotValue(machineId, (snapshot) => readMetric(snapshot, metric));
@@ -67,7 +69,7 @@ export function ChartCard({ machineId, markers, ...chart }: Props) {
           summary={summarizeChart(chart, markers.length)}
           series={series}
           markers={markers}
-          ticks={buildTimeTicks(range, series.from, series.to)}
+          ticks={buildTimeTicks(range, series, is24Hour)}
           color={color}
           maxValue={maxValue ?? roundUpAxisMaximum(peak ?? 0)}
           formatAxisValue={(value) => (value === 0 ? '0' : formatValue(value))}

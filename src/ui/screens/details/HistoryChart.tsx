@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Metric, MetricRange } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useResource } from '../../../app/hooks/useResource';
 import { metricHistoryResource } from '../../../app/readings/metricHistoryResource';
 import { CHART_HEIGHT } from '../../charts/TimeChart';
@@ -26,9 +27,10 @@ const CARD_HEIGHT = 340;
 export function HistoryChart({ machineId, metric, range }: Props) {
   const params = { machineId, metric, range };
   const { data, error, refresh } = useResource(metricHistoryResource, params);
+  const is24Hour = useIs24Hour();
   const chart = useMemo(
-    () => data && { series: buildHistorySeries(data), markers: buildMarkers(data) },
-    [data],
+    () => data && { series: buildHistorySeries(data), markers: buildMarkers(data, is24Hour) },
+    [data, is24Hour],
   );
 
   if (chart) return <ChartCard {...params} {...chart} />;

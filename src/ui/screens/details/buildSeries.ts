@@ -18,11 +18,11 @@ export function buildHistorySeries({ from, to, stepSec, points }: MetricHistory)
   };
 }
 
-export function buildMarkers({ runs, to }: MetricHistory): ChartMarker[] {
+export function buildMarkers({ runs, to }: MetricHistory, is24Hour: boolean): ChartMarker[] {
   return runs.map(({ runId, scriptName, at, state }) => {
     const hasFailed = state === 'failed';
     const label = `${scriptName} ${hasFailed ? 'failed' : 'ran'}`;
-    const accessibilityLabel = `${label}, ${formatDayAndClock(at, to)}`;
+    const accessibilityLabel = `${label}, ${formatDayAndClock(at, to, is24Hour)}`;
     return { runId, time: Date.parse(at), label, accessibilityLabel, hasFailed };
   });
 }

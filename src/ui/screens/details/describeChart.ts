@@ -14,22 +14,28 @@ interface Chart {
   metric: Metric;
   range: ChartRange;
   series: ChartSeries;
+  is24Hour: boolean;
 }
 
 /** The caption under the selected value. */
 export function describeSelection(
-  { metric, range, series }: Chart,
+  { metric, range, series, is24Hour }: Chart,
   { time, point }: ChartSelection,
 ): string {
   const timeText =
-    range === 'live' ? formatClockWithSeconds(time) : formatDayAndClock(time, series.to);
+    range === 'live'
+      ? formatClockWithSeconds(time, is24Hour)
+      : formatDayAndClock(time, series.to, is24Hour);
   if (!point) return `${timeText} · no readings`;
   if (point.peak === point.mean) return timeText;
   return `${timeText} · peak ${formatReading(point.peak, METRICS[metric].toQuantity)}`;
 }
 
 /** The chart in words, for screen readers. */
-export function summarizeChart({ metric, range, series }: Chart, runCount: number): string {
+export function summarizeChart(
+  { metric, range, series, is24Hour }: Chart,
+  runCount: number,
+): string {
   const { label, toQuantity } = METRICS[metric];
   const { average, peak } = summarizePoints(series.points);
   const peakPoint = series.points.find((point) => point.peak === peak);
@@ -39,7 +45,7 @@ export function summarizeChart({ metric, range, series }: Chart, runCount: numbe
   const gapCount = splitAtGaps(series).length - 1;
   const facts = [
     `average ${formatReading(average, toQuantity)}`,
-    `peak ${formatReading(peak, toQuantity)} ${formatDayAndClock(peakPoint.time, series.to)}`,
+    `peak ${formatReading(peak, toQuantity)} ${formatDayAndClock(peakPoint.time, series.to, is24Hour)}`,
     gapCount > 0 && formatCount(gapCount, 'gap'),
     runCount > 0 && formatCount(runCount, 'script run'),
   ];

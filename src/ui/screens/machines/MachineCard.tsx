@@ -16,12 +16,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatTimeAgo } from '../../format';
 import { pressedOpacity, space, touchTarget } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import type { Shortcuts } from '../shortcuts/useShortcuts';
 import { AddressChips } from './AddressChips';
 import { BatteryPill, GuestPill } from './MachinePills';
 import { MachineStatus } from './MachineStatus';
 import { SummaryMeters } from './SummaryMeters';
-import { useIsNarrow } from './useIsNarrow';
 
 const KINDS = {
   desktop: { label: 'Desktop', icon: Monitor },
@@ -52,7 +52,7 @@ export function MachineCard({ machineId, shortcuts }: Props) {
   const navigation = useNavigation();
   const machine = useMachine(machineId);
   const now = useNow();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow('machineCard');
   if (!machine) return null;
 
   const { name, summary, role, permissions } = machine;

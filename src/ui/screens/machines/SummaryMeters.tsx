@@ -5,8 +5,8 @@ import { MeterBar } from '../../components/MeterBar';
 import { Text } from '../../components/Text';
 import { formatPercent } from '../../format';
 import { space, type ColorName } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { getBatteryAppearance } from './MachinePills';
-import { useIsNarrow } from './useIsNarrow';
 
 const HIGH_USAGE_PCT = 90;
 
@@ -44,7 +44,7 @@ interface Props {
 
 export function SummaryMeters({ summary, showsBattery }: Props) {
   const { batteryPct, charging } = summary;
-  const memoryLabel = useIsNarrow() ? 'RAM' : 'Memory';
+  const memoryLabel = useIsNarrow('machineCard') ? 'RAM' : 'Memory';
   const hasBatteryMeter = showsBattery && batteryPct !== null;
   return (
     <View style={styles.rows}>

@@ -12,7 +12,7 @@ export function PairScreen() {
       steps={[
         {
           title: 'Start Hostdeck on the computer',
-          detail: `Set its server address to ${session.serverAddress}`,
+          detail: `Set its server address to ${session.credentials.serverAddress}`,
         },
         {
           title: 'Turn on cloud listing',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatDayAndClock } from '../../format';
@@ -14,7 +15,8 @@ interface Props {
 }
 
 export function PhotoCell({ photo, now, onPress }: Props) {
-  const takenAt = formatDayAndClock(photo.at, now);
+  const is24Hour = useIs24Hour();
+  const takenAt = formatDayAndClock(photo.at, now, is24Hour);
   return (
     <Card
       accessibilityLabel={`Photo, ${takenAt}, requested by ${photo.requestedByName}`}

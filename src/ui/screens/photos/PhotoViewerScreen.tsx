@@ -4,9 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
-import { usePagedResource } from '../../../app/hooks/useResource';
+import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import { useSession } from '../../../app/hooks/useSession';
 import { removePhoto } from '../../../app/photos/photoActions';
 import { photosResource } from '../../../app/photos/photosResource';
@@ -38,6 +39,7 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
   const { data, loadMore } = usePagedResource(photosResource, { machineId });
   const isOwner = useMachineValue(machineId, ({ role }) => role === 'owner');
   const now = useNow();
+  const is24Hour = useIs24Hour();
   const photos = data?.items.filter(isStoredPhoto) ?? [];
   const { index, showPhoto } = useShownIndex(photos, photoId);
 
@@ -49,7 +51,7 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
   const photo = photos[index];
   if (!photo) return <Screen header={<ScreenHeader title="Photo" />}>{null}</Screen>;
 
-  const takenAt = formatDayAndClock(photo.at, now);
+  const takenAt = formatDayAndClock(photo.at, now, is24Hour);
   const [newerPhoto, olderPhoto] = [photos[index - 1], photos[index + 1]];
   const header = (
     <ScreenHeader

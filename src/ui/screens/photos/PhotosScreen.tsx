@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { getListErrorMessage } from '../../../api/errorMessages';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
-import { usePagedResource } from '../../../app/hooks/useResource';
+import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import { photosResource } from '../../../app/photos/photosResource';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';

@@ -5,8 +5,8 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Play from 'lucide-react-native/icons/play';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 
-import { getErrorMessage } from '../../../api/errorMessages';
-import { usePagedResource } from '../../../app/hooks/useResource';
+import { getErrorMessage, getListErrorMessage } from '../../../api/errorMessages';
+import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import type { RunFilter } from '../../../app/runs/applyRunToList';
 import { filteredRunHistoryResource, runHistoryResource } from '../../../app/runs/runResources';
 import { EmptyState } from '../../components/EmptyState';
@@ -29,7 +29,9 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
     filter,
   );
   const runs = history.data?.items;
-  const error = runs ? history.loadMoreError : history.error;
+  const errorMessage = history.loadMoreError
+    ? getErrorMessage(history.loadMoreError)
+    : getListErrorMessage(history.error, runs !== undefined);
 
   const empty = isFiltered ? (
     <EmptyState
@@ -59,7 +61,7 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
         // A new filter starts at the top of its list.
         key={`${filter.scriptId}/${filter.state}`}
         items={runs}
-        errorMessage={error && getErrorMessage(error)}
+        errorMessage={errorMessage}
         getKey={({ id }) => id}
         renderItem={(run, index) => {
           const previousRun = runs?.[index - 1];
@@ -71,7 +73,8 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
           );
         }}
         onRefresh={history.refresh}
-        onEndReached={history.loadMore}
+        // Without it, Retry repeats the failed refresh.
+        onEndReached={history.error ? undefined : history.loadMore}
         isLoadingMore={history.isLoadingMore}
         skeleton={<SkeletonCards count={6} />}
         empty={empty}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useSession } from '../../../app/hooks/useSession';
 import { useUser } from '../../../app/hooks/useUser';
 import { preloadRun } from '../../../app/runs/runActions';
@@ -37,11 +38,12 @@ export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props)
   const session = useSession();
   const user = useUser();
   const now = useRunClock(run);
+  const is24Hour = useIs24Hour();
   const { color, icon } = describeRunStatus(run);
   const result = describeRunResult(run);
   const details = joinDetails(describeMissedCause(run), describeRunSource(run, user?.id));
   const duration = formatRunDuration(run, now);
-  const clock = formatClock(run.createdAt);
+  const clock = formatClock(run.createdAt, is24Hour);
   const lastLine = getLastLine(run.output);
 
   function openRun() {

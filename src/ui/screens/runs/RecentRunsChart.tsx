@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useNow } from '../../../app/hooks/useNow';
 import { useResource } from '../../../app/hooks/useResource';
 import { RECENT_RUN_COUNT, recentRunsResource } from '../../../app/runs/runResources';
@@ -29,6 +30,7 @@ interface Props {
 export function RecentRunsChart({ machineId, scriptId, selectedRunId, onSelect }: Props) {
   const { data } = useResource(recentRunsResource, { machineId, scriptId });
   const now = useNow();
+  const is24Hour = useIs24Hour();
   const runs = data?.items.slice(0, RECENT_RUN_COUNT).reverse() ?? [];
   if (runs.length < 2) return null;
 
@@ -44,7 +46,7 @@ export function RecentRunsChart({ machineId, scriptId, selectedRunId, onSelect }
           <Touchable
             key={run.id}
             accessibilityLabel={joinDetails(
-              formatDayAndClock(run.createdAt, now),
+              formatDayAndClock(run.createdAt, now, is24Hour),
               describeRunResult(run),
               formatRunDuration(run, now),
             )}

@@ -1,24 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { isRunActive } from '../../../app/runs/runState';
 import { isTimeZoneSupported, readWallClock } from '../../../app/scripts/wallClock';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
-import { formatClock, formatDayAndClock, joinDetails } from '../../format';
+import { formatClock, formatDayAndClock, formatTimeOfDay, joinDetails } from '../../format';
 import { space } from '../../theme';
 import { explainRun, formatRunDuration } from './describeRun';
 import { describeRunStatus } from './runStatus';
 import { RunTimeline } from './RunTimeline';
 import { useRunClock } from './useRunClock';
 
-function describeOutcome(run: Run, now: Date): string {
+function describeOutcome(run: Run, now: Date, is24Hour: boolean): string {
   const duration = formatRunDuration(run, now);
   if (isRunActive(run)) return duration ? `For ${duration}` : 'Not started yet';
   if (run.missedCount > 1 && run.scheduledFor)
-    return `${run.missedCount} times, the first: ${formatDayAndClock(run.scheduledFor, now)}`;
+    return `${run.missedCount} times, the first: ${formatDayAndClock(run.scheduledFor, now, is24Hour)}`;
   if (!duration) return 'Never started';
   return run.exitCode === null
     ? `Ran for ${duration}`
@@ -26,21 +27,25 @@ function describeOutcome(run: Run, now: Date): string {
 }
 
 /** Explains why the timeline of a scheduled run differs from the time in the script's settings. */
-function describeMachineClock({ scheduledFor }: Run, timeZone: string | undefined): string | null {
+function describeMachineClock(
+  { scheduledFor }: Run,
+  timeZone: string | undefined,
+  is24Hour: boolean,
+): string | null {
   if (!scheduledFor || !timeZone || !isTimeZoneSupported(timeZone)) return null;
   const { timeOfDay } = readWallClock(new Date(scheduledFor), timeZone);
-  if (timeOfDay === formatClock(scheduledFor)) return null;
-  return `Your time; due at ${timeOfDay} on the computer.`;
+  const machineClock = formatTimeOfDay(timeOfDay, is24Hour);
+  if (machineClock === formatClock(scheduledFor, is24Hour)) return null;
+  return `Your time; due at ${machineClock} on the computer.`;
 }
 
 export function RunSummaryCard({ run, machineName }: { run: Run; machineName: string }) {
-  const clockNote = describeMachineClock(
-    run,
-    useMachineValue(run.machineId, ({ timeZone }) => timeZone),
-  );
+  const is24Hour = useIs24Hour();
+  const timeZone = useMachineValue(run.machineId, (machine) => machine.timeZone);
+  const clockNote = describeMachineClock(run, timeZone, is24Hour);
   const now = useRunClock(run);
   const { label, color, icon } = describeRunStatus(run);
-  const explanation = explainRun(run, machineName);
+  const explanation = explainRun(run, machineName, is24Hour);
 
   return (
     <Card style={styles.card}>
@@ -51,13 +56,13 @@ export function RunSummaryCard({ run, machineName }: { run: Run; machineName: st
             {label}
           </Text>
           <Text variant="caption" color="textMuted" tabular>
-            {describeOutcome(run, now)}
+            {describeOutcome(run, now, is24Hour)}
           </Text>
         </View>
       </View>
       {explanation !== null && <Text>{explanation}</Text>}
       {run.source === 'catch_up' && run.scheduledFor !== null && (
-        <Text>{`Makes up for a missed run: ${formatDayAndClock(run.scheduledFor, now)}.`}</Text>
+        <Text>{`Makes up for a missed run: ${formatDayAndClock(run.scheduledFor, now, is24Hour)}.`}</Text>
       )}
       <RunTimeline run={run} />
       {clockNote !== null && (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { MeterBar } from '../../components/MeterBar';
 import { Text } from '../../components/Text';
 import { formatClockWithSeconds, MISSING_VALUE } from '../../format';
@@ -22,6 +23,7 @@ function listSteps(run: Run): { label: string; at: string | null }[] {
 }
 
 export function RunTimeline({ run }: { run: Run }) {
+  const is24Hour = useIs24Hour();
   const { color } = describeRunStatus(run);
   return (
     <View style={styles.steps}>
@@ -29,7 +31,7 @@ export function RunTimeline({ run }: { run: Run }) {
         <View
           key={label}
           accessible
-          accessibilityLabel={`${label}: ${at ? formatClockWithSeconds(at) : 'not reached'}`}
+          accessibilityLabel={`${label}: ${at ? formatClockWithSeconds(at, is24Hour) : 'not reached'}`}
           style={styles.step}
         >
           <MeterBar percent={at ? 100 : 0} color={color} height={4} />
@@ -50,10 +52,9 @@ export function RunTimeline({ run }: { run: Run }) {
               color="textMuted"
               align="center"
               tabular
-              numberOfLines={1}
               maxFontSizeMultiplier={maxControlFontScale}
             >
-              {at ? formatClockWithSeconds(at) : MISSING_VALUE}
+              {at ? formatClockWithSeconds(at, is24Hour) : MISSING_VALUE}
             </Text>
           </View>
         </View>

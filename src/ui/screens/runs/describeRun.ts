@@ -25,10 +25,10 @@ const END_EXPLANATIONS: Record<EndReason, (machineName: string) => string | null
 };
 
 /** Why the run waits, or why it ended without an exit code of its own. */
-export function explainRun(run: Run, machineName: string): string | null {
+export function explainRun(run: Run, machineName: string, is24Hour: boolean): string | null {
   if (run.stopRequested && isRunActive(run)) return `Waiting for ${machineName} to end it.`;
   if (run.state === 'queued' && run.expiresAt) {
-    return `Waiting for ${machineName} until ${formatClock(run.expiresAt)}. After that it will not start.`;
+    return `Waiting for ${machineName} until ${formatClock(run.expiresAt, is24Hour)}. After that it will not start.`;
   }
   return run.endReason && END_EXPLANATIONS[run.endReason](machineName);
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useNow } from '../../../app/hooks/useNow';
-import { usePlatform } from '../../../app/hooks/useRuntime';
 import { Divider } from '../../components/Divider';
 import { ValueRow } from '../../components/rows/ValueRow';
 import { Sheet } from '../../components/Sheet';
@@ -11,7 +11,7 @@ import { formatDuration, formatTimeUntil } from '../../format';
 import { describeSchedule } from './describeSchedule';
 
 export function GuestScriptSheet({ script, frame }: ScriptSheetProps) {
-  const is24Hour = usePlatform().uses24HourClock();
+  const is24Hour = useIs24Hour();
   const now = useNow();
   return (
     <Sheet {...frame}>

@@ -2,11 +2,11 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Play from 'lucide-react-native/icons/play';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Script } from '../../../api/generated';
 import { useIsFavorite } from '../../../app/favorites/useIsFavorite';
-import { usePlatform } from '../../../app/hooks/useRuntime';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { isRunActive } from '../../../app/runs/runState';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -17,14 +17,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails } from '../../format';
 import { cardPadding, space } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { StopButton } from '../runs/StopButton';
 import { useRunScript } from '../runs/useRunScript';
 import { describeSchedule } from './describeSchedule';
 import { SCRIPT_KINDS, TRIGGERS } from './scriptLabels';
 import { ScriptStatusLine } from './ScriptStatusLine';
-
-/** Below this window width at a font scale of 1, the name needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 340;
 
 interface Props {
   script: Script;
@@ -34,11 +32,11 @@ interface Props {
 export const ScriptCard = memo(function ScriptCard({ script, onOpen }: Props) {
   const { id, machineId, name, enabled, trigger, lastRun } = script;
   const runScript = useRunScript();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow('scriptCard');
   const isFavorite = useIsFavorite({ kind: 'script', machineId, scriptId: id });
   const details = joinDetails(
     SCRIPT_KINDS[script.kind].label,
-    describeSchedule(script, usePlatform().uses24HourClock()),
+    describeSchedule(script, useIs24Hour()),
   );
   const icon = trigger === 'time' && !enabled ? CalendarOff : TRIGGERS[trigger].icon;
 
@@ -51,9 +49,7 @@ export const ScriptCard = memo(function ScriptCard({ script, onOpen }: Props) {
           onPress={() => onOpen(id)}
           style={styles.summary}
         >
-          {width / fontScale >= MIN_WIDTH_FOR_ICON && (
-            <IconTile icon={icon} color={enabled ? 'accent' : 'textMuted'} />
-          )}
+          {!isNarrow && <IconTile icon={icon} color={enabled ? 'accent' : 'textMuted'} />}
           <View style={styles.texts}>
             <View style={styles.nameRow}>
               <Text variant="subheading" numberOfLines={2} style={styles.name}>

@@ -1,9 +1,6 @@
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
-
 import type { ScriptSettings } from '../../../api/generated';
 import { EVERY_DAY } from '../../../app/scripts/scriptDraft';
-import { formatDuration, joinDetails } from '../../format';
+import { formatDuration, formatTimeOfDay, joinDetails } from '../../format';
 import { MISSED_RUN_POLICIES, TRIGGERS } from './scriptLabels';
 
 /** In display order. The API numbers Sunday 0. */
@@ -23,20 +20,12 @@ const WEEKDAY_PRESETS = [
   { label: 'Weekends', weekdays: [0, 6] },
 ];
 
-/** A day without a DST change, so that every time of day exists on it. */
-const REFERENCE_DATE = new Date(2024, 0, 15);
-
 /** The presets, each with whether it is exactly `weekdays`. */
 export function matchWeekdayPresets(weekdays: readonly number[]) {
   return WEEKDAY_PRESETS.map((preset) => ({
     ...preset,
     isMatch: EVERY_DAY.every((day) => preset.weekdays.includes(day) === weekdays.includes(day)),
   }));
-}
-
-/** "14:30" or "2:30 PM" */
-export function formatTimeOfDay(timeOfDay: string, is24Hour: boolean): string {
-  return is24Hour ? timeOfDay : format(parse(timeOfDay, 'HH:mm', REFERENCE_DATE), 'h:mm a');
 }
 
 function describeWeekdays(weekdays: readonly number[]): string {

@@ -24,7 +24,7 @@ import { ProfileSummary } from './ProfileSummary';
 
 export function SettingsTab({ navigation }: HomeTabProps<'Settings'>) {
   const { appVersion, signOut } = useRuntime();
-  const { serverAddress } = useSession();
+  const { serverAddress } = useSession().credentials;
   const { confirm } = useFeedback();
   const user = useUser();
   const openAccount = () => navigation.navigate('Account');

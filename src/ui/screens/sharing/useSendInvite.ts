@@ -7,7 +7,7 @@ import { buildInviteMessage } from './inviteText';
 /** Returns a function that opens the system's share sheet with an invite code. */
 export function useSendInvite(machineId: string): (code: string) => Promise<void> {
   const { shareSheet } = usePlatform();
-  const { serverAddress } = useSession();
+  const { serverAddress } = useSession().credentials;
   const runWithErrorToast = useErrorToast();
   const machineName = useMachineValue(machineId, ({ name }) => name) ?? 'a computer';
   return (code) =>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { AddressChange } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -17,6 +18,7 @@ function listEarlierAddresses(changes: AddressChange[]) {
 }
 
 export function EarlierAddresses({ changes, now }: { changes: AddressChange[]; now: Date }) {
+  const is24Hour = useIs24Hour();
   const copyText = useCopyText();
   const addresses = listEarlierAddresses(changes);
   if (addresses.length === 0) return null;
@@ -27,7 +29,7 @@ export function EarlierAddresses({ changes, now }: { changes: AddressChange[]; n
       {addresses.map(({ ip, replacedAt }) => (
         <Touchable
           key={`${ip} ${replacedAt}`}
-          accessibilityLabel={`Copy earlier address ${ip}, replaced ${formatDayAndClock(replacedAt, now)}`}
+          accessibilityLabel={`Copy earlier address ${ip}, replaced ${formatDayAndClock(replacedAt, now, is24Hour)}`}
           onPress={() => copyText(ip, `earlier address ${ip}`)}
           style={styles.row}
         >
@@ -35,7 +37,7 @@ export function EarlierAddresses({ changes, now }: { changes: AddressChange[]; n
             {ip}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatDayAndClock(replacedAt, now)}
+            {formatDayAndClock(replacedAt, now, is24Hour)}
           </Text>
         </Touchable>
       ))}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TestReport, TestType } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { RaisedButton } from '../../components/RaisedButton';
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export function LastTestCard({ type, test, now, onStart, onShow }: Props) {
+  const is24Hour = useIs24Hour();
   const { label, icon, method } = TEST_TYPES[type];
   const hasStats = test?.state === 'succeeded' && type !== 'stress';
   return (
@@ -36,7 +38,7 @@ export function LastTestCard({ type, test, now, onStart, onShow }: Props) {
           >
             <Lines
               title={hasStats ? describeTestState(test) : summarizeTest(test)}
-              caption={formatDayAndClock(test.at, now)}
+              caption={formatDayAndClock(test.at, now, is24Hour)}
             />
           </Touchable>
         ) : (

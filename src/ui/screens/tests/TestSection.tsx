@@ -2,9 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { TestType } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
-import { usePagedResource } from '../../../app/hooks/useResource';
+import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import { isRunActive } from '../../../app/runs/runState';
 import { testsResource } from '../../../app/tests/testResources';
 import { Banner } from '../../components/Banner';
@@ -25,6 +26,7 @@ export function TestSection({ machineId, type }: { machineId: string; type: Test
   const isOwner = useMachineValue(machineId, ({ role }) => role === 'owner');
   const { launchTest, showTest, testSheet } = useTestLauncher(machineId);
   const now = useNow();
+  const is24Hour = useIs24Hour();
 
   const [lastTest, ...earlierTests] = tests.data?.items.filter((test) => !isRunActive(test)) ?? [];
   const error = tests.data ? tests.loadMoreError : tests.error;
@@ -50,7 +52,7 @@ export function TestSection({ machineId, type }: { machineId: string; type: Test
               <LinkRow
                 key={test.id}
                 label={summarizeTest(test)}
-                description={formatDayAndClock(test.at, now)}
+                description={formatDayAndClock(test.at, now, is24Hour)}
                 onPress={() => showTest(test)}
               />
             ))}

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import type { TestReport } from '../../../api/generated';
+import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { useIsMachineOnline, useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
 import { useResourceValue } from '../../../app/hooks/useResource';
@@ -42,6 +43,7 @@ export function TestSheet({ initialTest, onRunAgain, onClose }: Props) {
   const machine = useMachineValue(machineId, ({ name, role }) => ({ name, role }));
   const isOnline = useIsMachineOnline(machineId);
   const now = useNow();
+  const is24Hour = useIs24Hour();
   if (!machine) return null;
 
   const hasFailed = test.state === 'failed' || test.state === 'expired';
@@ -53,7 +55,7 @@ export function TestSheet({ initialTest, onRunAgain, onClose }: Props) {
   return (
     <Sheet
       title={TEST_TYPES[type].label}
-      subtitle={`${machine.name} · ${formatDayAndClock(test.at, now)}`}
+      subtitle={`${machine.name} · ${formatDayAndClock(test.at, now, is24Hour)}`}
       footer={machine.role === 'owner' ? footer : undefined}
       onClose={onClose}
     >
