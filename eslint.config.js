@@ -8,6 +8,8 @@ const LAYER_ZONES = [
   { target: './src/app', from: './src/ui' },
   { target: ['./src/api', './src/storage', './src/platform'], from: ['./src/app', './src/ui'] },
   { target: './src/ui', from: './src/storage' },
+  // The entry point hands in the native implementations.
+  { target: ['./src/app', './src/ui'], from: './src/platform', except: ['./types.ts'] },
 ];
 
 const ICON_BARREL = {

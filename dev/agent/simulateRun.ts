@@ -33,7 +33,7 @@ export function simulateRun(
   onReport: (report: RunReport) => void,
 ): Task {
   const startedAt = clock.now().toISOString();
-  const report = (fraction: number, overrides: Partial<RunReport>) =>
+  const sendReport = (fraction: number, overrides: Partial<RunReport>) =>
     onReport(
       buildRunReport(script, { id, startedAt, output: getOutput(script, fraction), ...overrides }),
     );
@@ -42,9 +42,9 @@ export function simulateRun(
     durationMs: script.durationMs,
     stepMs: 250,
     onProgress: (fraction) =>
-      report(fraction, { state: 'running', endReason: null, exitCode: null }),
+      sendReport(fraction, { state: 'running', endReason: null, exitCode: null }),
     onEnd: ({ fraction, stopped }) =>
-      report(fraction, {
+      sendReport(fraction, {
         finishedAt: clock.now().toISOString(),
         ...(stopped && { state: 'failed', endReason: 'stopped', exitCode: null }),
       }),

@@ -25,7 +25,7 @@ export function simulateTest(
 ): Task {
   const durationSec = command.durationSec ?? DEFAULT_DURATION_SEC;
 
-  function measure(fraction: number): TestMeasurements {
+  function buildMeasurements(fraction: number): TestMeasurements {
     const phases = PHASES[command.type];
     return phases
       .slice(0, Math.floor(fraction * phases.length) + 1)
@@ -49,10 +49,10 @@ export function simulateTest(
   return startTask(clock, {
     durationMs: durationSec * 1000,
     stepMs: 250,
-    onProgress: (fraction) => onMeasurements(measure(fraction)),
+    onProgress: (fraction) => onMeasurements(buildMeasurements(fraction)),
     onEnd: ({ fraction, stopped }) =>
       onMeasurements({
-        ...measure(fraction),
+        ...buildMeasurements(fraction),
         phase: null,
         endedBy: stopped ? 'stopped' : 'completed',
       }),

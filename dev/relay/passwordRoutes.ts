@@ -1,4 +1,5 @@
 import type { ChangePasswordData, DeleteAccountData } from '../../src/api/generated';
+import { SESSION_ENDED_CLOSE_CODE } from '../../src/api/LiveSocket';
 import type { RelayCore } from './RelayCore';
 import { RelayProblem } from './RelayProblem';
 
@@ -13,7 +14,8 @@ export function addPasswordRoutes(core: RelayCore, account: { password: string }
     checkPassword('currentPassword', body.currentPassword);
     account.password = body.newPassword;
   });
-  core.route<DeleteAccountData, void>('POST /me/deletion', ({ body }) =>
-    checkPassword('password', body.password),
-  );
+  core.route<DeleteAccountData, void>('POST /me/deletion', ({ body }) => {
+    checkPassword('password', body.password);
+    core.closeSockets(SESSION_ENDED_CLOSE_CODE);
+  });
 }

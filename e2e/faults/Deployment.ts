@@ -10,7 +10,7 @@ import { PostgresCluster } from './PostgresCluster';
 import { Replica } from './Replica';
 import type { SeededRandom } from './SeededRandom';
 
-export const REPLICA_COUNT = 2;
+const REPLICA_COUNT = 2;
 
 /** The system under test: PostgreSQL, the replicas behind a proxy, and the real agent. */
 export class Deployment {

@@ -51,7 +51,7 @@ function defineDataLoss(direction: Direction): Fault {
 }
 
 /** In the order of recovery: a server starts only with PostgreSQL running. */
-export const FAULTS = {
+const FAULTS = {
   restartPostgres: definePostgresRestart('fast'),
   crashPostgres: definePostgresRestart('immediate'),
   killOneServer: defineServerKill((replicas) => replicas.slice(0, 1)),

@@ -7,7 +7,7 @@ import { getFault } from './faults';
 import type { PlannedRun, Round } from './plan';
 import type { RetryingClient } from './RetryingClient';
 
-export interface ImportedScript {
+interface ImportedScript {
   id: string;
   exitCode: number;
 }

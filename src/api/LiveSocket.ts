@@ -3,7 +3,7 @@ import type { PhoneEvent, PhoneMessage } from './generated';
 import { zPhoneEvent } from './generated/zod.gen';
 import type { Socket, Transport } from './transport';
 
-const SESSION_ENDED_CLOSE_CODE = 4401;
+export const SESSION_ENDED_CLOSE_CODE = 4401;
 /** The server sends `clock` every 25 s. */
 const SILENCE_TIMEOUT_MS = 60_000;
 const MIN_RETRY_DELAY_MS = 500;

@@ -26,7 +26,7 @@ export function createApiClient(options: ApiClientOptions): Client {
 
   // An axios interceptor would miss the zod check, which the SDK runs after axios has resolved.
   function wrapMethod(method: Client['get']): Client['get'] {
-    const send = async (request: Parameters<Client['get']>[0]) => {
+    const sendRequest = async (request: Parameters<Client['get']>[0]) => {
       const onEnd = observeRequest?.();
       try {
         const response = await method(request);
@@ -38,7 +38,7 @@ export function createApiClient(options: ApiClientOptions): Client {
         throw apiError;
       }
     };
-    return send as Client['get'];
+    return sendRequest as Client['get'];
   }
 
   return {

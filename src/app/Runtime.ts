@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/createApiClient';
-import type { Session as SessionResponse, User } from '../api/generated';
+import {
+  deleteAccount,
+  type DeleteAccountData,
+  type Session as SessionResponse,
+  type User,
+} from '../api/generated';
 import type { Client } from '../api/generated/client';
 import type { Platform } from '../platform/types';
 import { AccountCache, deleteCaches } from '../storage/AccountCache';
@@ -29,6 +34,7 @@ export class Runtime {
   readonly appVersion: string;
   private readonly signOutQueue: SignOutQueue;
   private cache: AccountCache | undefined;
+  private isDeletingAccount = false;
 
   constructor(private readonly dependencies: Dependencies) {
     this.platform = dependencies.platform;
@@ -62,15 +68,23 @@ export class Runtime {
   readonly signOut = async (): Promise<void> => {
     const state = this.store.getState();
     if (state.status !== 'signedIn') return;
-    await Promise.allSettled([this.signOutQueue.add(state.session.credentials)]);
-    await this.endSession();
+    const { session } = state;
+    await Promise.allSettled([
+      this.signOutQueue.add(session.credentials),
+      this.closeSession(session, false),
+    ]);
   };
 
-  /** Deletes the account's data from this phone and returns to Sign-in. */
-  readonly endSession = async (): Promise<void> => {
-    const state = this.store.getState();
-    if (state.status === 'signedIn') await this.closeSession(state.session, false);
-  };
+  /** Deletes the account on the server, then its data on this phone. */
+  async deleteAccount(session: Session, body: DeleteAccountData['body']): Promise<void> {
+    this.isDeletingAccount = true;
+    try {
+      await deleteAccount({ client: session.client, body });
+      await this.closeSession(session, false);
+    } finally {
+      this.isDeletingAccount = false;
+    }
+  }
 
   /** A client without a token, for the routes that start a session. */
   createPublicClient(serverAddress: string): Client {
@@ -91,7 +105,8 @@ export class Runtime {
       dependencies: this.dependencies,
       credentials,
       cache,
-      onUnauthorized: () => void this.closeSession(session, true),
+      // A deletion closes the socket before its response arrives, which is no expiry.
+      onUnauthorized: () => void this.closeSession(session, !this.isDeletingAccount),
     });
     if (user) session.setUser(user);
     this.cache = cache;

@@ -32,7 +32,7 @@ export async function renderApp({ relay = createRelay(), signedIn, prepare }: Re
   const { platform } = dependencies;
   prepare?.(dependencies);
 
-  async function launch() {
+  async function launchApp() {
     const App = createApp(dependencies);
     render(<App />);
     await actAndFlush();
@@ -45,7 +45,7 @@ export async function renderApp({ relay = createRelay(), signedIn, prepare }: Re
     });
   }
 
-  await launch();
+  await launchApp();
   return {
     ...dependencies,
     relay,
@@ -61,7 +61,7 @@ export async function renderApp({ relay = createRelay(), signedIn, prepare }: Re
     async restart(onClosed?: () => void) {
       screen.unmount();
       onClosed?.();
-      await launch();
+      await launchApp();
     },
   };
 }

@@ -28,7 +28,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'q
 afterEach(() => jest.useRealTimers());
 
 /** The first machine has all the scripts and runs. */
-async function renderFleet() {
+async function renderLargeAccount() {
   const relay = createRelay();
   const machines = Array.from({ length: MACHINE_COUNT }, (_, index) =>
     relay.machines.add({ name: `Mac ${index}` }),
@@ -79,7 +79,7 @@ const countRows = (pattern) => within(getTopList()).getAllByText(pattern).length
 
 describe('a snapshot renders', () => {
   test('1 of 200 machine cards, once', async () => {
-    const { machineId, publishSnapshot } = await renderFleet();
+    const { machineId, publishSnapshot } = await renderLargeAccount();
 
     const renders = await listRenders(() => publishSnapshot({ cpuPct: 99 }));
 
@@ -87,7 +87,7 @@ describe('a snapshot renders', () => {
   });
 
   test('only the Dashboard tiles whose readings changed, once each', async () => {
-    const { machineId, openTab, publishSnapshot } = await renderFleet();
+    const { machineId, openTab, publishSnapshot } = await renderLargeAccount();
     await openTab('Dashboard');
 
     const renders = await listRenders(() => publishSnapshot({ cpuPct: 99, netUpKbps: 1 }));
@@ -96,7 +96,7 @@ describe('a snapshot renders', () => {
   });
 
   test.each(['Scripts', 'History'])('no row of %s', async (tab) => {
-    const { machineId, openTab, publishSnapshot } = await renderFleet();
+    const { machineId, openTab, publishSnapshot } = await renderLargeAccount();
     await openTab(tab);
 
     const renders = await listRenders(() => publishSnapshot({ cpuPct: 99 }));
@@ -107,7 +107,7 @@ describe('a snapshot renders', () => {
 
 describe('a run event renders', () => {
   test('1 of 500 script cards, once', async () => {
-    const { relay, scripts, openTab } = await renderFleet();
+    const { relay, scripts, openTab } = await renderLargeAccount();
     await openTab('Scripts');
 
     const renders = await listRenders(() => actAndFlush(() => relay.runs.add(scripts[1])));
@@ -116,7 +116,7 @@ describe('a run event renders', () => {
   });
 
   test('1 of 10,000 loaded history rows, once', async () => {
-    const { relay, newestRun, openTab } = await renderFleet();
+    const { relay, newestRun, openTab } = await renderLargeAccount();
     await openTab('History');
     await loadAllRuns();
 
@@ -130,7 +130,7 @@ describe('a run event renders', () => {
 
 describe('at most 20 rows are mounted in the middle of', () => {
   test('200 machines', async () => {
-    await renderFleet();
+    await renderLargeAccount();
 
     await scrollToRow(100);
 
@@ -139,7 +139,7 @@ describe('at most 20 rows are mounted in the middle of', () => {
   });
 
   test('500 scripts', async () => {
-    await (await renderFleet()).openTab('Scripts');
+    await (await renderLargeAccount()).openTab('Scripts');
 
     await scrollToRow(250);
 
@@ -148,7 +148,7 @@ describe('at most 20 rows are mounted in the middle of', () => {
   });
 
   test('10,000 loaded runs', async () => {
-    await (await renderFleet()).openTab('History');
+    await (await renderLargeAccount()).openTab('History');
     await loadAllRuns();
 
     await scrollToRow(5_250);
@@ -160,7 +160,7 @@ describe('at most 20 rows are mounted in the middle of', () => {
 
 describe('a cold start', () => {
   test('commits the cached machine cards before its first request', async () => {
-    const app = await renderFleet();
+    const app = await renderLargeAccount();
     const { adapter } = app.transport;
     const visibilityAtRequest = [];
     app.transport.adapter = (config) => {
@@ -178,7 +178,7 @@ describe('a cold start', () => {
     ['Scripts', 'Script 0'],
     ['History', 'Script 499'],
   ])('paints %s without a response', async (tab, expectedText) => {
-    const app = await renderFleet();
+    const app = await renderLargeAccount();
     await app.openTab(tab);
     await app.goOffline();
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { changePassword, deleteAccount, updateUser } from '../../api/generated';
+import { changePassword, updateUser } from '../../api/generated';
 import { displayNameField, newPasswordField } from '../auth/fields';
 import type { Session } from '../session';
 
@@ -28,11 +28,4 @@ export async function savePassword(
   body: z.infer<typeof passwordChangeSchema>,
 ): Promise<void> {
   await changePassword({ client: session.client, body });
-}
-
-export async function requestAccountDeletion(
-  session: Session,
-  body: z.infer<typeof accountDeletionSchema>,
-): Promise<void> {
-  await deleteAccount({ client: session.client, body });
 }

@@ -12,9 +12,9 @@ export function useNow(intervalMs = 10_000): Date {
   useStore(connection.store, (state) => state.clockOffsetMs);
 
   useEffect(() => {
-    const tick = () => setTickCount((count) => count + 1);
-    const timer = setInterval(tick, intervalMs);
-    const unsubscribe = appState.subscribe(tick);
+    const forceRender = () => setTickCount((count) => count + 1);
+    const timer = setInterval(forceRender, intervalMs);
+    const unsubscribe = appState.subscribe(forceRender);
     return () => {
       clearInterval(timer);
       unsubscribe();

@@ -18,5 +18,5 @@ export const monospaceFontFamily = Platform.select({ ios: 'Menlo', default: 'mon
 /** Upper bound of the system font scale for running text. */
 export const maxFontScale = 2;
 
-/** Upper bound for labels whose width is fixed by the layout: keys and segments. */
+/** Upper bound for labels whose width is fixed by the layout: buttons and segments. */
 export const maxControlFontScale = 1.3;

@@ -89,11 +89,19 @@ describe('closing', () => {
 });
 
 describe('a failed save', () => {
-  test('shows the error and keeps the draft for a retry', async () => {
+  test('shows the error', async () => {
+    const { relay } = await openWithWeekendDraft();
+    relay.fail(SAVE_ROUTE, 500, 'internal');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('The server had a problem. Try again.')).toBeOnTheScreen();
+  });
+
+  test('keeps the draft for a retry', async () => {
     const { relay, script } = await openWithWeekendDraft();
     relay.fail(SAVE_ROUTE, 500, 'internal');
     await pressControl('Save');
-    expect(screen.getByText('The server had a problem. Try again.')).toBeOnTheScreen();
     relay.restore(SAVE_ROUTE);
 
     await pressControl('Save');

@@ -12,8 +12,8 @@ import { matchWeekdayPresets, WEEKDAYS } from '../../screens/scripts/describeSch
 import { colors, maxControlFontScale, radius, space, touchTarget } from '../../theme';
 import type { FieldProps } from './types';
 
-const KEY_GAP = 5;
-/** Below this window width at a font scale of 1, a key has room for two letters. */
+const BUTTON_GAP = 5;
+/** Below this window width at a font scale of 1, a button has room for two letters. */
 const MIN_WIDTH_FOR_THREE_LETTERS = 270;
 
 export function WeekdaysField({ control }: FieldProps) {
@@ -29,7 +29,7 @@ export function WeekdaysField({ control }: FieldProps) {
 
   return (
     <>
-      <View style={styles.keys}>
+      <View style={styles.buttons}>
         {WEEKDAYS.map(({ value, label, name }) => {
           const isChosen = field.value.includes(value);
           return (
@@ -38,13 +38,17 @@ export function WeekdaysField({ control }: FieldProps) {
               role="checkbox"
               accessibilityLabel={name}
               aria-checked={isChosen}
-              hitSlop={KEY_GAP / 2}
+              hitSlop={BUTTON_GAP / 2}
               onPress={() =>
                 setWeekdays(
                   isChosen ? field.value.filter((day) => day !== value) : [...field.value, value],
                 )
               }
-              style={[styles.key, isChosen && styles.chosen, fieldState.invalid && styles.invalid]}
+              style={[
+                styles.button,
+                isChosen && styles.chosen,
+                fieldState.invalid && styles.invalid,
+              ]}
             >
               <Text
                 variant="caption"
@@ -76,8 +80,8 @@ export function WeekdaysField({ control }: FieldProps) {
 }
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', gap: KEY_GAP, paddingBottom: 2 },
-  key: {
+  buttons: { flexDirection: 'row', gap: BUTTON_GAP, paddingBottom: 2 },
+  button: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,13 +17,13 @@ export function AlertSettingsScreen() {
   const settings = useResource(alertSettingsResource, {});
   const user = useResource(userResource, {});
   const isPushDenied = usePushPermission() === 'denied';
-  const refresh = () => Promise.all([settings.refresh(), user.refresh()]);
+  const refreshAll = () => Promise.all([settings.refresh(), user.refresh()]);
 
   function renderContent() {
     if (!settings.data || !user.data) {
       const error = settings.error ?? user.error;
       if (!error) return <SkeletonCards count={6} />;
-      return <ErrorState message={getErrorMessage(error)} onRetry={refresh} />;
+      return <ErrorState message={getErrorMessage(error)} onRetry={refreshAll} />;
     }
     const { channels, items: rules } = settings.data;
     return (
@@ -48,7 +48,7 @@ export function AlertSettingsScreen() {
     <Screen
       header={<ScreenHeader title="Alerts settings" />}
       banner={<OfflineBanner />}
-      onRefresh={refresh}
+      onRefresh={refreshAll}
     >
       {renderContent()}
     </Screen>

@@ -8,7 +8,6 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getListErrorMessage } from '../../../api/errorMessages';
 import type { Alert } from '../../../api/generated';
 import { alertsResource } from '../../../app/alerts/alertsResource';
 import { markInboxRead } from '../../../app/alerts/inboxActions';
@@ -21,6 +20,7 @@ import { ListView } from '../../components/ListView';
 import { formatDay } from '../../format';
 import type { HomeTabProps } from '../../navigation/routes';
 import { space } from '../../theme';
+import { getPagingProps } from '../getPagingProps';
 import { AlertRow } from './AlertRow';
 import { InboxToolbar } from './InboxToolbar';
 import { PushDeniedBanner } from './PushDeniedBanner';
@@ -47,7 +47,6 @@ export function AlertsScreen({ navigation }: HomeTabProps<'Alerts'>) {
   return (
     <ListView
       items={rows}
-      errorMessage={getListErrorMessage(inbox.loadMoreError ?? inbox.error, rows !== undefined)}
       getKey={({ alert }) => alert.id}
       renderItem={(row) => <AlertRow {...row} />}
       gap={space.sm}
@@ -69,9 +68,7 @@ export function AlertsScreen({ navigation }: HomeTabProps<'Alerts'>) {
           }}
         />
       }
-      onRefresh={inbox.refresh}
-      onEndReached={inbox.error ? undefined : inbox.loadMore}
-      isLoadingMore={inbox.isLoadingMore}
+      {...getPagingProps(inbox)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { ReadingsAgeBanner } from '../readings/ReadingsAgeBanner';
 import { ReadingsGate } from '../readings/ReadingsGate';
 import { ActiveTestCard } from '../tests/ActiveTestCard';
 import { useTestLauncher } from '../tests/useTestLauncher';
-import { ActionKeys } from './ActionKeys';
+import { ActionButtons } from './ActionButtons';
 import { TileGrid, TileGridSkeleton } from './TileGrid';
 
 export function DashboardScreen({ route, navigation }: MachineTabProps<'Dashboard'>) {
@@ -15,7 +15,7 @@ export function DashboardScreen({ route, navigation }: MachineTabProps<'Dashboar
 
   return (
     <Screen onRefresh={() => session.refreshMachine(machineId)}>
-      <ActionKeys
+      <ActionButtons
         machineId={machineId}
         launchTest={launchTest}
         onPhotoRequested={() => navigation.jumpTo('Photos', { machineId })}

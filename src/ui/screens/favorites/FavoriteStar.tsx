@@ -13,7 +13,7 @@ export function FavoriteStar({ target, name }: { target: FavoriteTarget; name: s
   const isFavorite = useIsFavorite(target);
   const { showToast } = useFeedback();
 
-  const toggle = () =>
+  const toggleStar = () =>
     toggleFavorite(session, target).then(
       (isAdded) => showToast(isAdded ? 'Added to Favorites' : 'Removed from Favorites'),
       (error) => showToast(getErrorMessage(error), 'error'),
@@ -25,7 +25,7 @@ export function FavoriteStar({ target, name }: { target: FavoriteTarget; name: s
       filled={isFavorite}
       color={isFavorite ? 'accent' : 'textMuted'}
       accessibilityLabel={isFavorite ? `Remove ${name} from Favorites` : `Add ${name} to Favorites`}
-      onPress={toggle}
+      onPress={toggleStar}
     />
   );
 }

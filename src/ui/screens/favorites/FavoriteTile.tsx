@@ -21,7 +21,7 @@ export const COLUMN_COUNT = 2;
 export const TILE_GAP = space.md;
 export const TILE_HEIGHT = 116;
 
-/** The key sizes itself around its content, so the content needs an explicit size. */
+/** RaisedSurface sizes itself around its content, so the content needs an explicit size. */
 function useTileSize() {
   const gridWidth = useWindowDimensions().width - 2 * screenMargin;
   const width = (gridWidth - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;

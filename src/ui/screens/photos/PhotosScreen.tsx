@@ -6,7 +6,6 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
-import { getListErrorMessage } from '../../../api/errorMessages';
 import { useMachineValue } from '../../../app/hooks/useMachine';
 import { useNow } from '../../../app/hooks/useNow';
 import { usePagedResource } from '../../../app/hooks/usePagedResource';
@@ -19,6 +18,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { MachineTabProps } from '../../navigation/routes';
 import { space } from '../../theme';
+import { getPagingProps } from '../getPagingProps';
 import { isStoredPhoto, listOpenRequests } from './groupPhotos';
 import { PhotoCell } from './PhotoCell';
 import { PhotoRequestCard } from './PhotoRequestCard';
@@ -71,7 +71,6 @@ export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
       <ListView
         items={photos}
         columnCount={2}
-        errorMessage={getListErrorMessage(list.loadMoreError ?? list.error, photos !== undefined)}
         getKey={({ id }) => id}
         renderItem={(photo) => (
           <PhotoCell
@@ -83,9 +82,7 @@ export function PhotosScreen({ route, navigation }: MachineTabProps<'Photos'>) {
         header={showsOffBanner || requests.length > 0 ? header : null}
         skeleton={<PhotoGridSkeleton />}
         empty={empty}
-        onRefresh={list.refresh}
-        onEndReached={list.error ? undefined : list.loadMore}
-        isLoadingMore={list.isLoadingMore}
+        {...getPagingProps(list)}
       />
     </Screen>
   );

@@ -5,7 +5,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Play from 'lucide-react-native/icons/play';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 
-import { getErrorMessage, getListErrorMessage } from '../../../api/errorMessages';
 import { usePagedResource } from '../../../app/hooks/usePagedResource';
 import type { RunFilter } from '../../../app/runs/applyRunToList';
 import { filteredRunHistoryResource, runHistoryResource } from '../../../app/runs/runResources';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListView } from '../../components/ListView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { space } from '../../theme';
+import { getPagingProps } from '../getPagingProps';
 import { HistoryRow } from './HistoryRow';
 import { HistoryToolbar } from './HistoryToolbar';
 
@@ -29,9 +29,6 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
     filter,
   );
   const runs = history.data?.items;
-  const errorMessage = history.loadMoreError
-    ? getErrorMessage(history.loadMoreError)
-    : getListErrorMessage(history.error, runs !== undefined);
 
   const empty = isFiltered ? (
     <EmptyState
@@ -61,7 +58,6 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
         // A new filter starts at the top of its list.
         key={`${filter.scriptId}/${filter.state}`}
         items={runs}
-        errorMessage={errorMessage}
         getKey={({ id }) => id}
         renderItem={(run, index) => {
           const previousRun = runs?.[index - 1];
@@ -72,10 +68,7 @@ export function HistoryList({ filter, onChangeFilter, onOpenScripts }: Props) {
             />
           );
         }}
-        onRefresh={history.refresh}
-        // Without it, Retry repeats the failed refresh.
-        onEndReached={history.error ? undefined : history.loadMore}
-        isLoadingMore={history.isLoadingMore}
+        {...getPagingProps(history)}
         skeleton={<SkeletonCards count={6} />}
         empty={empty}
         gap={space.sm}

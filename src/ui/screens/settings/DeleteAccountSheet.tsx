@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { accountDeletionSchema, requestAccountDeletion } from '../../../app/account/accountActions';
+import { accountDeletionSchema } from '../../../app/account/accountActions';
 import { useRuntime } from '../../../app/hooks/useRuntime';
 import { useSession } from '../../../app/hooks/useSession';
 import { useFeedback } from '../../components/feedback';
@@ -14,7 +14,7 @@ import { useSubmit } from '../../forms/useSubmit';
 
 export function DeleteAccountSheet({ email, onClose }: { email: string; onClose: () => void }) {
   const session = useSession();
-  const { endSession } = useRuntime();
+  const runtime = useRuntime();
   const { confirm } = useFeedback();
   const form = useForm({
     resolver: zodResolver(accountDeletionSchema),
@@ -27,9 +27,7 @@ export function DeleteAccountSheet({ email, onClose }: { email: string; onClose:
       confirmLabel: 'Delete for good',
       destructive: true,
     });
-    if (!isConfirmed) return;
-    await requestAccountDeletion(session, values);
-    await endSession();
+    if (isConfirmed) await runtime.deleteAccount(session, values);
   });
 
   return (

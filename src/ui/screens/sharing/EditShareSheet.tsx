@@ -36,7 +36,7 @@ export function EditShareSheet({ share, machineName, onClose }: Props) {
   const { canView, canRun, canPhoto } = share;
   const { label, title, message, result } = describeRevocation(share, machineName);
 
-  async function save(permissions: Permissions) {
+  async function saveShare(permissions: Permissions) {
     await savePermissions(session, share, permissions);
     showToast('Permissions saved');
   }
@@ -54,7 +54,7 @@ export function EditShareSheet({ share, machineName, onClose }: Props) {
       subtitle={`Access to ${machineName}`}
       initialPermissions={{ canView, canRun, canPhoto }}
       submitLabel="Save"
-      onSubmit={save}
+      onSubmit={saveShare}
       onClose={onClose}
     >
       <TextButton

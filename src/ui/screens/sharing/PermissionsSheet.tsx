@@ -30,7 +30,7 @@ export function PermissionsSheet({ initialPermissions, onSubmit, onClose, ...pro
   const [errorMessage, setErrorMessage] = useState<string>();
   const isValid = listGranted(permissions).length > 0;
 
-  async function submit() {
+  async function submitPermissions() {
     setErrorMessage(undefined);
     try {
       await onSubmit(permissions);
@@ -62,7 +62,7 @@ export function PermissionsSheet({ initialPermissions, onSubmit, onClose, ...pro
         Only you can edit scripts, run tests, share or delete.
       </Text>
       <FormError message={errorMessage} />
-      <RaisedButton label={props.submitLabel} disabled={!isValid} onPress={submit} />
+      <RaisedButton label={props.submitLabel} disabled={!isValid} onPress={submitPermissions} />
       {props.children}
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Machine } from '../../../api/generated';
 import { usePlatform } from '../../../app/hooks/useRuntime';
-import { useFindVncObstacle } from '../../../app/shortcuts/useFindVncObstacle';
+import { useVncPrecheck } from '../../../app/shortcuts/useVncPrecheck';
 import { buildVncUrl } from '../../../app/shortcuts/vnc';
 import { useFeedback } from '../../components/feedback';
 import { ADDRESS_KINDS, getAddress, type AddressKind } from './addresses';
@@ -26,7 +26,7 @@ export function useShortcuts() {
   const { linking } = usePlatform();
   const { showToast } = useFeedback();
   const copyText = useCopyText();
-  const findVncObstacle = useFindVncObstacle();
+  const precheckVnc = useVncPrecheck();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
 
@@ -47,7 +47,7 @@ export function useShortcuts() {
     async openVnc(machine) {
       const url = buildVncUrl(machine.lanIp);
       if (!url) return showToast(`The LAN address of ${machine.name} is unknown`, 'error');
-      const problem = machine.vncAvailable ? await findVncObstacle(machine) : 'sharing_off';
+      const problem = machine.vncAvailable ? await precheckVnc(machine) : 'sharing_off';
       if (problem) setSheet({ type: 'vnc', machine, problem, url });
       else await openVncUrl(machine, url);
     },

@@ -24,7 +24,11 @@ export function toSeconds(seconds: number): Quantity {
 const toMilliseconds = (ms: number): Quantity => ({ value: formatNumber(ms), unit: 'ms' });
 const toLinkSpeed = (mbps: number) => toNetworkRate(mbps * 1000);
 
-function measure(label: string, value: number | null, convert: (value: number) => Quantity) {
+function buildMeasurement(
+  label: string,
+  value: number | null,
+  convert: (value: number) => Quantity,
+) {
   return { label, quantity: value === null ? null : convert(value) };
 }
 
@@ -32,12 +36,12 @@ function measure(label: string, value: number | null, convert: (value: number) =
 function getMeasurements(test: TestReport) {
   const peakLevel = test.peakTempLevel && TEMP_LEVELS[test.peakTempLevel];
   return {
-    download: measure('Download', test.downMbps, toLinkSpeed),
-    upload: measure('Upload', test.upMbps, toLinkSpeed),
-    ping: measure('Ping', test.pingMs, toMilliseconds),
-    read: measure('Read', test.readMBs, toDiskRate),
-    write: measure('Write', test.writeMBs, toDiskRate),
-    load: measure('Duration', test.durationSec, toSeconds),
+    download: buildMeasurement('Download', test.downMbps, toLinkSpeed),
+    upload: buildMeasurement('Upload', test.upMbps, toLinkSpeed),
+    ping: buildMeasurement('Ping', test.pingMs, toMilliseconds),
+    read: buildMeasurement('Read', test.readMBs, toDiskRate),
+    write: buildMeasurement('Write', test.writeMBs, toDiskRate),
+    load: buildMeasurement('Duration', test.durationSec, toSeconds),
     peak: {
       label: 'Peak temperature',
       quantity: peakLevel && { value: peakLevel.label, unit: '' },

@@ -83,7 +83,7 @@ test('Copy IP opens the addresses', async () => {
 });
 
 describe('guest', () => {
-  test('has no test keys', async () => {
+  test('has no test buttons', async () => {
     await createReadingsFixture({ isGuest: true }).openTab('Dashboard');
 
     expect(queryButton(/ test$/)).toBeNull();

@@ -78,10 +78,17 @@ describe('rename', () => {
 });
 
 describe('removal', () => {
-  test('deletes after a confirmation that names the machine', async () => {
+  test('names the machine in its confirmation', async () => {
+    await openMachine();
+
+    await chooseMenuItem('Delete machine');
+
+    expect(screen.getByText('Delete Studio?')).toBeOnTheScreen();
+  });
+
+  test('deletes after the confirmation', async () => {
     await openMachine();
     await chooseMenuItem('Delete machine');
-    expect(screen.getByText('Delete Studio?')).toBeOnTheScreen();
 
     await pressControl('Delete');
 

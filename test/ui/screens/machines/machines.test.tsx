@@ -128,7 +128,7 @@ describe('card', () => {
 
   test.each([
     ['as a pill', false],
-    ['as a meter beside the VNC key', true],
+    ['as a meter beside the VNC button', true],
   ])('shows the battery of a laptop %s', async (_description, vncAvailable) => {
     const relay = createRelay();
     relay.machines.add({ kind: 'laptop', vncAvailable, summary: { ...SUMMARY, batteryPct: 18 } });

@@ -54,6 +54,14 @@ test('a retry after an unanswered request repeats the idempotency key', async ()
   expect(secondKey).toBe(firstKey);
 });
 
+test('"Ask before running" names the script', async () => {
+  await createScriptFixture({ script: { confirmBeforeRun: true } }).openTab('Scripts');
+
+  await pressControl(RUN_BUTTON);
+
+  expect(screen.getByText('Run “Back up projects”?')).toBeOnTheScreen();
+});
+
 test.each([
   ['Run', 1],
   ['Cancel', 0],
@@ -61,7 +69,6 @@ test.each([
   const { relay, openTab } = createScriptFixture({ script: { confirmBeforeRun: true } });
   await openTab('Scripts');
   await pressControl(RUN_BUTTON);
-  expect(screen.getByText('Run “Back up projects”?')).toBeOnTheScreen();
 
   await pressControl(answer);
 

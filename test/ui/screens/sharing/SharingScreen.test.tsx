@@ -142,11 +142,19 @@ describe('an active share', () => {
     expect(screen.getByRole('button', { name: /^Sam, View, Run scripts/ })).toBeVisible();
   });
 
-  test('is revoked after a dialog that names the guest', async () => {
+  test('is named in the dialog that confirms a revocation', async () => {
+    await openWithGuest();
+    await pressControl(/^Sam/);
+
+    await pressControl('Revoke access');
+
+    expect(screen.getByText('Revoke access for Sam?')).toBeOnTheScreen();
+  });
+
+  test('is revoked after the confirmation', async () => {
     await openWithGuest();
     await pressControl(/^Sam/);
     await pressControl('Revoke access');
-    expect(screen.getByText('Revoke access for Sam?')).toBeOnTheScreen();
 
     await pressControl('Revoke');
 

@@ -93,11 +93,19 @@ test('opens anyway after a warning', async () => {
   expect(openURL).toHaveBeenCalledWith('vnc://192.168.1.20');
 });
 
+test('says that no VNC app is installed', async () => {
+  await renderWithNativeShortcuts();
+  canOpenURL.mockResolvedValue(false);
+
+  await pressControl(VNC_BUTTON);
+
+  expect(await screen.findByText('No VNC app on this phone')).toBeOnTheScreen();
+});
+
 test('offers the address when no VNC app is installed', async () => {
   await renderWithNativeShortcuts();
   canOpenURL.mockResolvedValue(false);
   await pressControl(VNC_BUTTON);
-  expect(await screen.findByText('No VNC app on this phone')).toBeOnTheScreen();
 
   await pressControl('Copy address');
 

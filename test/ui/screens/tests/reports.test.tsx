@@ -59,9 +59,14 @@ test('says so when there is no report', async () => {
   expect(screen.getByText('No report yet')).toBeVisible();
 });
 
-test('a guest can read a report but not start a test', async () => {
+test('a guest cannot start a test', async () => {
   await openStressReports([60], { isGuest: true });
+
   expect(screen.queryByRole('button', { name: /^Start/ })).toBeNull();
+});
+
+test('a guest cannot repeat the test of a report', async () => {
+  await openStressReports([60], { isGuest: true });
 
   await pressControl(/^Last report/);
 

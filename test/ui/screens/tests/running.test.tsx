@@ -9,7 +9,7 @@ const DOWNLOADING = { state: 'running', phase: 'download', downMbps: 482.6, prog
 
 const listRequestBodies = (relay) => relay.getRequests(START_ROUTE).map(({ body }) => body);
 
-async function pressTestKey(name, options) {
+async function pressTestButton(name, options) {
   const app = await createReadingsFixture(options).openTab('Dashboard');
   await pressControl(name);
   return app;
@@ -19,13 +19,13 @@ test.each([
   ['Speed test', 'speed'],
   ['SSD test', 'ssd'],
 ])('%s starts without a confirmation', async (name, type) => {
-  const { relay } = await pressTestKey(name);
+  const { relay } = await pressTestButton(name);
 
   expect(listRequestBodies(relay)).toEqual([{ type }]);
 });
 
 test('the sheet shows the progress', async () => {
-  const { relay } = await pressTestKey('Speed test');
+  const { relay } = await pressTestButton('Speed test');
 
   await actAndFlush(() => relay.tests.updateLatest(DOWNLOADING));
 
@@ -35,7 +35,7 @@ test('the sheet shows the progress', async () => {
 });
 
 test('the sheet shows the report when the test ends', async () => {
-  const { relay } = await pressTestKey('SSD test');
+  const { relay } = await pressTestButton('SSD test');
 
   await actAndFlush(() =>
     relay.tests.updateLatest({ state: 'succeeded', endedBy: 'completed', readMBs: 3140 }),
@@ -48,7 +48,7 @@ test.each([
   ['failed', 'low_disk_space', 'The disk has too little free space for the test file.'],
   ['expired', 'not_delivered', 'The computer did not come online within 10 minutes.'],
 ])('a test that %s with %s says why', async (state, failure, expected) => {
-  const { relay } = await pressTestKey('SSD test');
+  const { relay } = await pressTestButton('SSD test');
 
   await actAndFlush(() => relay.tests.updateLatest({ state, failure }));
 
@@ -56,7 +56,7 @@ test.each([
 });
 
 test('Stop asks the server to stop the test', async () => {
-  const { relay } = await pressTestKey('Speed test');
+  const { relay } = await pressTestButton('Speed test');
   await actAndFlush(() => relay.tests.updateLatest(DOWNLOADING));
 
   await pressControl('Stop');
@@ -65,13 +65,13 @@ test('Stop asks the server to stop the test', async () => {
 });
 
 test('a test on an offline machine says how long it waits', async () => {
-  await pressTestKey('Speed test', { machine: { online: false } });
+  await pressTestButton('Speed test', { machine: { online: false } });
 
   expect(screen.getByText(/waits for up to 10 minutes/)).toBeOnTheScreen();
 });
 
 test('a waiting test can be cancelled', async () => {
-  await pressTestKey('Speed test');
+  await pressTestButton('Speed test');
 
   await pressControl('Cancel test');
 
@@ -80,13 +80,13 @@ test('a waiting test can be cancelled', async () => {
 
 describe('stress test', () => {
   test('does not start before the confirmation', async () => {
-    const { relay } = await pressTestKey('Stress test');
+    const { relay } = await pressTestButton('Stress test');
 
     expect(listRequestBodies(relay)).toEqual([]);
   });
 
   test('runs for 60 s by default', async () => {
-    const { relay } = await pressTestKey('Stress test');
+    const { relay } = await pressTestButton('Stress test');
 
     await pressControl('Start stress test');
 
@@ -94,7 +94,7 @@ describe('stress test', () => {
   });
 
   test('runs for the chosen duration', async () => {
-    const { relay } = await pressTestKey('Stress test');
+    const { relay } = await pressTestButton('Stress test');
     fireEvent(screen.getByTestId('Duration slider'), 'valueChange', 300);
 
     await pressControl('Start stress test');
@@ -103,7 +103,7 @@ describe('stress test', () => {
   });
 
   test('reports an end at a critical temperature', async () => {
-    const { relay } = await pressTestKey('Stress test');
+    const { relay } = await pressTestButton('Stress test');
     await pressControl('Start stress test');
 
     await actAndFlush(() =>
@@ -129,7 +129,7 @@ describe('with a test already running', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
 
-  test('its key shows it in place of starting another', async () => {
+  test('its button shows it in place of starting another', async () => {
     const { relay } = await openDashboard();
 
     await pressControl('Speed test');

@@ -18,7 +18,7 @@ interface Props {
   onPhotoRequested: () => void;
 }
 
-export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
+export function ActionButtons({ machineId, launchTest, onPhotoRequested }: Props) {
   const [isCopyIpOpen, setIsCopyIpOpen] = useState(false);
   const takePhoto = useTakePhoto(machineId, onPhotoRequested);
   const isOwner = useMachineValue(machineId, ({ role }) => role === 'owner');
@@ -27,7 +27,7 @@ export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
   return (
     <View style={styles.row}>
       {canView && (
-        <ActionKey
+        <ActionButton
           variant="primary"
           label="Copy IP"
           icon={Copy}
@@ -36,20 +36,20 @@ export function ActionKeys({ machineId, launchTest, onPhotoRequested }: Props) {
       )}
       {isOwner &&
         TEST_TYPE_ORDER.map((type) => (
-          <ActionKey
+          <ActionButton
             key={type}
             label={TEST_TYPES[type].label}
             icon={TEST_TYPES[type].icon}
             onPress={() => launchTest(type)}
           />
         ))}
-      <ActionKey label="Take photo" icon={Camera} onPress={takePhoto} />
+      <ActionButton label="Take photo" icon={Camera} onPress={takePhoto} />
       {isCopyIpOpen && <CopyIpSheet machineId={machineId} onClose={() => setIsCopyIpOpen(false)} />}
     </View>
   );
 }
 
-function ActionKey({ label, ...props }: ComponentProps<typeof RaisedButton>) {
+function ActionButton({ label, ...props }: ComponentProps<typeof RaisedButton>) {
   // When some labels need two lines, all take two, so that the icons stay level.
   const isNarrow = useIsNarrow('dashboard');
   return (
@@ -58,7 +58,7 @@ function ActionKey({ label, ...props }: ComponentProps<typeof RaisedButton>) {
       variant="secondary"
       label={isNarrow ? label.replace(' ', '\n') : label}
       accessibilityLabel={label}
-      style={styles.key}
+      style={styles.button}
       {...props}
     />
   );
@@ -66,5 +66,5 @@ function ActionKey({ label, ...props }: ComponentProps<typeof RaisedButton>) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs + 2 },
-  key: { flex: 1 },
+  button: { flex: 1 },
 });

@@ -6,10 +6,10 @@ import { isMachineOnline } from '../machines/isMachineOnline';
 import { phoneAddressResource } from './addressResources';
 import { isOnOtherNetwork } from './vnc';
 
-export type VncObstacle = 'machine_offline' | 'other_network';
+export type VncPrecheckFailure = 'machine_offline' | 'other_network';
 
 /** Returns a function that says why a connection would probably fail. It sends no request. */
-export function useFindVncObstacle(): (machine: Machine) => Promise<VncObstacle | null> {
+export function useVncPrecheck(): (machine: Machine) => Promise<VncPrecheckFailure | null> {
   const { connection } = useSession();
   const { network } = usePlatform();
   const phoneAddress = useRetainedResource(phoneAddressResource, {});
