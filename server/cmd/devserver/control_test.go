@@ -26,7 +26,7 @@ func TestClockKeepsRunningAfterAdvance(t *testing.T) {
 	request := httptest.NewRequest(http.MethodPost, "/clock/advance", strings.NewReader(`{"seconds":-600}`))
 	recorder := httptest.NewRecorder()
 
-	newControlRouter(apitest.NewServer(t).App, clock).ServeHTTP(recorder, request)
+	newControlRouter(apitest.NewServer(t).App, clock, nil).ServeHTTP(recorder, request)
 	base.Advance(time.Minute)
 
 	require.Equal(t, http.StatusNoContent, recorder.Code)
