@@ -4,9 +4,12 @@ import type { Script } from '../../../api/generated';
 import { useIs24Hour } from '../../../app/hooks/useIs24Hour';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { joinDetails } from '../../format';
 import { describeAdvancedSettings, describeSchedule } from '../../screens/scripts/describeSchedule';
 import { getTint, radius, space } from '../../theme';
+
+const TITLE = 'Changed on another phone';
 
 interface Props {
   script: Script;
@@ -16,10 +19,11 @@ interface Props {
 
 export function ConflictNotice({ script, onKeepDraft, onLoadStored }: Props) {
   const schedule = describeSchedule(script, useIs24Hour());
+  useAnnouncement(TITLE);
   return (
     <View style={styles.notice}>
-      <Text role="alert" aria-live="polite" weight="semibold" color="warning">
-        Changed on another phone
+      <Text role="alert" weight="semibold" color="warning">
+        {TITLE}
       </Text>
       <Text variant="caption">
         Now: {joinDetails(!script.enabled && 'Off', schedule, describeAdvancedSettings(script))}

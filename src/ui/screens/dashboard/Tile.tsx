@@ -44,6 +44,7 @@ export function Tile({ title, icon, color, summary, detail, note, isWide, childr
           weight="semibold"
           color="textMuted"
           numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.text}
         >
           {title}

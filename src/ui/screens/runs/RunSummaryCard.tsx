@@ -8,6 +8,7 @@ import { isTimeZoneSupported, readWallClock } from '../../../app/scripts/wallClo
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatClock, formatDayAndClock, formatTimeOfDay, joinDetails } from '../../format';
 import { space } from '../../theme';
 import { explainRun, formatRunDuration } from './describeRun';
@@ -45,6 +46,7 @@ export function RunSummaryCard({ run, machineName }: { run: Run; machineName: st
   const clockNote = describeMachineClock(run, timeZone, is24Hour);
   const now = useRunClock(run);
   const { label, color, icon } = describeRunStatus(run);
+  useAnnouncement(label);
   const explanation = explainRun(run, machineName, is24Hour);
 
   return (
@@ -52,7 +54,7 @@ export function RunSummaryCard({ run, machineName }: { run: Run; machineName: st
       <View style={styles.header}>
         <IconTile tinted icon={icon} color={color} />
         <View style={styles.texts}>
-          <Text role="heading" aria-live="polite" variant="heading">
+          <Text role="heading" variant="heading">
             {label}
           </Text>
           <Text variant="caption" color="textMuted" tabular>
