@@ -2,27 +2,25 @@
 import type { ConfigContext } from 'expo/config';
 
 export default function addReleaseSettings({ config }: ConfigContext): ConfigContext['config'] {
-  const { APP_ID, BUILD_NUMBER = '1', EXPO_PUBLIC_SERVER_URL, GOOGLE_SERVICES_FILE } = process.env;
+  const appId = process.env.APP_ID;
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
-  if (EXPO_PUBLIC_SERVER_URL && !EXPO_PUBLIC_SERVER_URL.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_SERVER_URL must start with https://: ${EXPO_PUBLIC_SERVER_URL}`);
+  if (serverUrl && !serverUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_SERVER_URL must start with https://: ${serverUrl}`);
   }
-  if (!/^[1-9]\d*$/.test(BUILD_NUMBER)) {
-    throw new Error(`BUILD_NUMBER must be a positive integer: ${BUILD_NUMBER}`);
+  if (!/^[1-9]\d*$/.test(buildNumber)) {
+    throw new Error(`BUILD_NUMBER must be a positive integer: ${buildNumber}`);
   }
 
   return {
     ...config,
-    ios: {
-      ...config.ios,
-      bundleIdentifier: APP_ID ?? config.ios?.bundleIdentifier,
-      buildNumber: BUILD_NUMBER,
-    },
+    ios: { ...config.ios, bundleIdentifier: appId ?? config.ios?.bundleIdentifier, buildNumber },
     android: {
       ...config.android,
-      package: APP_ID ?? config.android?.package,
-      versionCode: Number(BUILD_NUMBER),
-      googleServicesFile: GOOGLE_SERVICES_FILE,
+      package: appId ?? config.android?.package,
+      versionCode: Number(buildNumber),
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     },
   };
 }

@@ -1,12 +1,13 @@
 import addReleaseSettings from '../app.config';
 import appJson from '../app.json';
 
+const VARIABLE_NAMES = ['APP_ID', 'BUILD_NUMBER', 'EXPO_PUBLIC_SERVER_URL', 'GOOGLE_SERVICES_FILE'];
+
 function resolveConfig(variables) {
-  jest.replaceProperty(process, 'env', variables);
+  for (const name of VARIABLE_NAMES) delete process.env[name];
+  Object.assign(process.env, variables);
   return addReleaseSettings({ config: appJson.expo });
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('the app id defaults to app.hostdeck', () => {
   const { ios, android } = resolveConfig({});
