@@ -45,10 +45,10 @@ export class Runtime {
   /** Restores the stored session without waiting for the network. */
   readonly start = async (): Promise<void> => {
     const { secureStorage, plainStorage, defaultServerAddress } = this.dependencies;
-    // An unreadable queue must not prevent the start.
-    void Promise.allSettled([this.signOutQueue.restore()]);
     try {
       const credentials = await loadCredentials(secureStorage);
+      // The start neither waits for the queue nor fails with it.
+      void Promise.allSettled([this.signOutQueue.restore()]);
       if (credentials) return await this.openSession(credentials);
       await deleteCaches(plainStorage);
       const serverAddress = (await loadServerAddress(plainStorage)) ?? defaultServerAddress;
