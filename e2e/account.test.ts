@@ -34,3 +34,17 @@ test('a deleted account has no session left', async ({ page, owner }) => {
   const { status } = await getUser({ client: owner.client, throwOnError: false });
   expect(status).toBe(401);
 });
+
+test('a sign-out without a network is sent when the network returns', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await openTab(page, 'Settings');
+  await page.context().setOffline(true);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign out').last().click();
+  await getButton(page, 'Sign in').waitFor();
+  const response = page.waitForResponse('**/auth/signout');
+
+  await page.context().setOffline(false);
+
+  expect((await response).status()).toBe(204);
+});

@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A key that presses down. This is the only module that imports awesome-button. */
+/** A button that presses down. This is the only module that imports awesome-button. */
 export function RaisedSurface(props: Props) {
   const { playTap } = useFeedback();
   // The library's `stretch` is a percentage of a content-sized view, so the width is measured here.

@@ -53,6 +53,7 @@ export function RunTimeline({ run }: { run: Run }) {
               align="center"
               tabular
               maxFontSizeMultiplier={maxControlFontScale}
+              style={styles.time}
             >
               {at ? formatClockWithSeconds(at, is24Hour) : MISSING_VALUE}
             </Text>
@@ -66,4 +67,6 @@ export function RunTimeline({ run }: { run: Run }) {
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: space.xs },
   step: { flex: 1, gap: space.xs + 2 },
+  // On a narrow phone, AM or PM wraps before it touches the next step's time.
+  time: { paddingHorizontal: space.xs / 2 },
 });
