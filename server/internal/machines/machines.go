@@ -49,19 +49,29 @@ func (s *Service) List(ctx context.Context, userID string) ([]protocol.Machine, 
 	if err != nil {
 		return nil, err
 	}
-	return s.listByGrants(ctx, grants)
+	grantByMachineID := access.IndexByMachine(grants...)
+	rows, err := postgres.QueryRows(ctx, s.db, pgx.RowToStructByPos[machineRow],
+		selectMachines+`WHERE machines.id = ANY($1) AND machine_id = ANY($1) ORDER BY lower(name), machines.id`,
+		slices.Collect(maps.Keys(grantByMachineID)))
+	if err != nil {
+		return nil, fmt.Errorf("list machines: %w", err)
+	}
+	now := s.clock.Now()
+	found := make([]protocol.Machine, len(rows))
+	for index, row := range rows {
+		found[index] = row.toMachine(grantByMachineID[row.ID], now)
+	}
+	return found, nil
 }
 
 // Get returns the machine as the holder of grant may see it.
 func (s *Service) Get(ctx context.Context, grant access.Grant) (protocol.Machine, error) {
-	found, err := s.listByGrants(ctx, []access.Grant{grant})
+	// PostgreSQL caches the plan of this statement, but plans the one of List on every call.
+	row, err := postgres.QueryOne(ctx, s.db, pgx.RowToStructByPos[machineRow], selectMachines+`WHERE machines.id = $1`, grant.MachineID)
 	if err != nil {
-		return protocol.Machine{}, err
+		return protocol.Machine{}, fmt.Errorf("get machine %s: %w", grant.MachineID, err)
 	}
-	if len(found) == 0 {
-		return protocol.Machine{}, problem.ErrNotFound
-	}
-	return found[0], nil
+	return row.toMachine(grant, s.clock.Now()), nil
 }
 
 // ListPeers returns the other machines of the agent's owner.
@@ -147,23 +157,4 @@ func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineID str
 		s.bus.PublishAfterCommit(tx, events.Event{Kind: events.KindMachineRemoved, MachineID: machineID, UserID: grant.UserID})
 	}
 	return nil
-}
-
-func (s *Service) listByGrants(ctx context.Context, grants []access.Grant) ([]protocol.Machine, error) {
-	grantsByMachine := access.IndexByMachine(grants...)
-	rows, err := postgres.QueryRows(ctx, s.db, pgx.RowToStructByPos[machineRow], `
-		SELECT machines.id, owner_id, (SELECT display_name FROM users WHERE users.id = owner_id),
-			name, info, last_seen_at, summary
-		FROM machines JOIN machine_statuses ON machine_id = machines.id
-		WHERE machines.id = ANY($1) AND machine_id = ANY($1)
-		ORDER BY lower(name), machines.id`, slices.Collect(maps.Keys(grantsByMachine)))
-	if err != nil {
-		return nil, fmt.Errorf("list machines: %w", err)
-	}
-	now := s.clock.Now()
-	found := make([]protocol.Machine, len(rows))
-	for index, row := range rows {
-		found[index] = row.toMachine(grantsByMachine[row.ID], now)
-	}
-	return found, nil
 }

@@ -7,6 +7,10 @@ import (
 	"hostdeck/server/protocol"
 )
 
+const selectMachines = `
+	SELECT machines.id, owner_id, (SELECT display_name FROM users WHERE users.id = owner_id), name, info, last_seen_at, summary
+	FROM machines JOIN machine_statuses ON machine_id = machines.id `
+
 type machineRow struct {
 	ID         string
 	OwnerID    string

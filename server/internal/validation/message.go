@@ -57,8 +57,8 @@ func sanitizeStruct(value reflect.Value) error {
 		value.Set(reflect.ValueOf(instant.UTC()))
 		return nil
 	}
-	for _, field := range value.Fields() {
-		if err := sanitizeValue(field); err != nil {
+	for index := range value.NumField() { //nolint:modernize // Value.Fields allocates for each field of each snapshot.
+		if err := sanitizeValue(value.Field(index)); err != nil {
 			return err
 		}
 	}
