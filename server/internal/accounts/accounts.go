@@ -77,10 +77,5 @@ func (s *Service) deleteMachines(ctx context.Context, tx *postgres.Tx, ownerID s
 	if err != nil {
 		return fmt.Errorf("list owned machines: %w", err)
 	}
-	for _, machineID := range machineIDs {
-		if err := s.Machines.DeleteInTx(ctx, tx, machineID); err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.Machines.DeleteInTx(ctx, tx, machineIDs...)
 }

@@ -130,8 +130,26 @@ func (s *Service) Delete(ctx context.Context, machineID string) error {
 	return s.db.InTx(ctx, func(tx *postgres.Tx) error { return s.DeleteInTx(ctx, tx, machineID) })
 }
 
-// DeleteInTx deletes the machine with all its rows, which revokes its shares and its credential.
-func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineID string) error {
+// DeleteInTx deletes the machines with all their rows, which revokes their shares and credentials.
+func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineIDs ...string) error {
+	for _, machineID := range machineIDs {
+		if err := s.prepareDeletion(ctx, tx, machineID); err != nil {
+			return err
+		}
+	}
+	// Commands go first, or the cascade would clear script_id in each before deleting it. The rows
+	// of several machines share pages, which one statement writes only once.
+	if _, err := tx.Exec(ctx, `DELETE FROM commands WHERE machine_id = ANY($1)`, machineIDs); err != nil {
+		return fmt.Errorf("delete commands: %w", err)
+	}
+	if _, err := tx.Exec(ctx, `DELETE FROM machines WHERE id = ANY($1)`, machineIDs); err != nil {
+		return fmt.Errorf("delete machines: %w", err)
+	}
+	return nil
+}
+
+// prepareDeletion runs the hooks and schedules the events, which both need the machine's rows.
+func (s *Service) prepareDeletion(ctx context.Context, tx *postgres.Tx, machineID string) error {
 	// The lock keeps new rows from referring to the machine after the hooks have run.
 	if _, err := tx.Exec(ctx, `SELECT FROM machines WHERE id = $1 FOR UPDATE`, machineID); err != nil {
 		return fmt.Errorf("lock machine: %w", err)
@@ -144,13 +162,6 @@ func (s *Service) DeleteInTx(ctx context.Context, tx *postgres.Tx, machineID str
 		if err := hook(ctx, tx, machineID); err != nil {
 			return err
 		}
-	}
-	// Commands go first, or the cascade would clear script_id in each before deleting it.
-	if _, err := tx.Exec(ctx, `DELETE FROM commands WHERE machine_id = $1`, machineID); err != nil {
-		return fmt.Errorf("delete commands: %w", err)
-	}
-	if _, err := tx.Exec(ctx, `DELETE FROM machines WHERE id = $1`, machineID); err != nil {
-		return fmt.Errorf("delete machine: %w", err)
 	}
 	s.bus.PublishAfterCommit(tx, events.Event{Kind: events.KindMachineDeleted, MachineID: machineID})
 	for _, grant := range grants {
