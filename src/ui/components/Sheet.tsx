@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +32,7 @@ export function Sheet(props: Props) {
 
 function VisibleSheet({ onClose, hasUnsavedChanges, children, ...frame }: Props) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const sheetId = useId();
   const insets = useSafeAreaInsets();
   const { confirm } = useFeedback();
   const registerSheet = use(SheetRegistryContext);
@@ -59,7 +60,8 @@ function VisibleSheet({ onClose, hasUnsavedChanges, children, ...frame }: Props)
 
   return (
     <Portal>
-      <SheetContext value={{ ...frame, requestClose, setFooterHeight }}>
+      {/* The host would otherwise reuse the views of a replaced sheet, and not measure the footer. */}
+      <SheetContext key={sheetId} value={{ ...frame, requestClose, setFooterHeight }}>
         <Animated.View
           exiting={FadeOut.duration(animationDurationMs)}
           onAccessibilityEscape={requestClose}
