@@ -39,9 +39,10 @@ test.describe('sharing', () => {
     await getButton(page, 'Take photo').click();
     await captureScreen(page, 'dashboard-guest');
 
+    await page.getByText('Not allowed by owner').waitFor({ state: 'hidden' });
     const permissions = { ...ALL_PERMISSIONS, canView: false };
     await updateShare({ client: owner.client, path: { id: invite.id }, body: permissions });
-    await page.getByText('Not allowed by owner').waitFor({ state: 'hidden' });
+    await page.getByText(/to let you see/).waitFor();
     await captureScreen(page, 'dashboard-guest-without-view');
   });
 });

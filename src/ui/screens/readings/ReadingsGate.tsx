@@ -1,7 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Database from 'lucide-react-native/icons/database';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import MemoryStick from 'lucide-react-native/icons/memory-stick';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { useResourceStatus, useResourceValue } from '../../../app/hooks/useResou
 import { snapshotResource } from '../../../app/readings/snapshotResource';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { NoViewPermission } from '../machine/NoViewPermission';
 
 interface Props {
   machineId: string;
@@ -21,19 +21,10 @@ interface Props {
 
 /** Renders `children` once the machine has a snapshot, and otherwise says why it has none. */
 export function ReadingsGate({ machineId, ...props }: Props) {
-  const machine = useMachineValue(machineId, ({ ownerName, permissions }) => ({
-    ownerName,
-    canView: permissions.canView,
-  }));
-  if (!machine) return null;
-  if (machine.canView) return <SnapshotGate machineId={machineId} {...props} />;
-  return (
-    <EmptyState
-      title="Readings are not shared"
-      message={`${machine.ownerName} has not allowed you to see this machine’s readings.`}
-      icons={[EyeOff, Cpu, MemoryStick, Database]}
-    />
-  );
+  const canView = useMachineValue(machineId, ({ permissions }) => permissions.canView);
+  if (canView === undefined) return null;
+  if (!canView) return <NoViewPermission machineId={machineId} subject="readings" />;
+  return <SnapshotGate machineId={machineId} {...props} />;
 }
 
 function SnapshotGate({ machineId, skeleton, children }: Props) {

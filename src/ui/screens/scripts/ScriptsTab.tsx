@@ -2,9 +2,10 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { Screen } from '../../components/Screen';
 import { SegmentedTabBar } from '../../components/SegmentedTabBar';
 import type { MachineTabProps } from '../../navigation/routes';
-import { NoViewPermission } from './NoViewPermission';
+import { NoViewPermission } from '../machine/NoViewPermission';
 import { SCRIPT_FILTER_NAMES, ScriptList } from './ScriptList';
 import { ScriptSheet } from './ScriptSheet';
 import { useCanListScripts } from './useCanListScripts';
@@ -18,7 +19,13 @@ const IS_FILTER_SWIPEABLE = Platform.OS === 'android';
 export function ScriptsTab({ route }: MachineTabProps<'Scripts'>) {
   const { machineId } = route.params;
   const [openScriptId, setOpenScriptId] = useState<string | null>(null);
-  if (!useCanListScripts(machineId)) return <NoViewPermission subject="scripts" />;
+  if (!useCanListScripts(machineId)) {
+    return (
+      <Screen>
+        <NoViewPermission machineId={machineId} subject="scripts" />
+      </Screen>
+    );
+  }
 
   return (
     <>
