@@ -1,3 +1,4 @@
+export * from './addLineBreakHints';
 export * from './duration';
 export * from './quantity';
 export * from './time';

@@ -6,6 +6,7 @@ import type { Machine } from '../../../api/generated';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { addLineBreakHints } from '../../format';
 import { colors, radius, space, touchTarget, typography } from '../../theme';
 import { ADDRESS_KINDS, getAddress } from '../shortcuts/addresses';
 import type { Shortcuts } from '../shortcuts/useShortcuts';
@@ -50,7 +51,7 @@ export function AddressChips({ machine, isDimmed, shortcuts }: Props) {
               <Icon icon={address ? Copy : Info} color="textMuted" size={14} />
             </View>
             <Text mono variant="caption" color={address && !isDimmed ? 'text' : 'textMuted'}>
-              {address ?? 'Unknown'}
+              {addLineBreakHints(address ?? 'Unknown')}
             </Text>
           </Touchable>
         );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { addLineBreakHints } from '../../format';
 import { cardPadding, colors, radius, space, touchTarget } from '../../theme';
 import { useCopyText } from './useCopyText';
 
@@ -25,7 +26,7 @@ export function AddressRow({ label, value, detail, star }: Props) {
         {label}
       </Text>
       <Text mono color={value === null ? 'textMuted' : 'text'}>
-        {value ?? 'Unknown'}
+        {addLineBreakHints(value ?? 'Unknown')}
       </Text>
       {detail !== undefined && (
         <Text variant="caption" color="textMuted">
