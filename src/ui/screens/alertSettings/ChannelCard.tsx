@@ -17,6 +17,7 @@ import { RaisedButton } from '../../components/RaisedButton';
 import { Text } from '../../components/Text';
 import { formatTimeAgo } from '../../format';
 import { space } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { CHANNELS, type ChannelState } from './channelLabels';
 
 interface Props {
@@ -31,6 +32,7 @@ interface Props {
 export function ChannelCard({ status, state, description, edit }: Props) {
   const { channel, lastFailure } = status;
   const { label, icon } = CHANNELS[channel];
+  const isNarrow = useIsNarrow('listRow');
   const isReady = state === 'ready';
   const editProps =
     edit &&
@@ -43,7 +45,7 @@ export function ChannelCard({ status, state, description, edit }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon={icon} color={isReady ? 'accent' : 'textMuted'} />
+        {!isNarrow && <IconTile icon={icon} color={isReady ? 'accent' : 'textMuted'} />}
         <View style={styles.grow}>
           <View style={styles.row}>
             <Text variant="subheading" style={styles.grow}>

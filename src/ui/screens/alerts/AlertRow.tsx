@@ -11,6 +11,7 @@ import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import { formatClock } from '../../format';
 import { space } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { ALERT_TYPES } from './alertLabels';
 import { openAlertTarget } from './openAlertTarget';
 
@@ -24,6 +25,7 @@ const RECOVERY_APPEARANCE = { icon: MonitorCheck, color: 'success' } as const;
 
 export const AlertRow = memo(function AlertRow({ alert, dayTitle }: Props) {
   const is24Hour = useIs24Hour();
+  const isNarrow = useIsNarrow('listRow');
   const { icon, color } = alert.isRecovery ? RECOVERY_APPEARANCE : ALERT_TYPES[alert.type];
   const clock = formatClock(alert.at, is24Hour);
   return (
@@ -34,7 +36,7 @@ export const AlertRow = memo(function AlertRow({ alert, dayTitle }: Props) {
         onPress={() => openAlertTarget(alert)}
         style={styles.card}
       >
-        <IconTile tinted icon={icon} color={color} size={36} />
+        {!isNarrow && <IconTile tinted icon={icon} color={color} size={36} />}
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text weight={alert.read ? 'medium' : 'bold'} style={styles.texts}>

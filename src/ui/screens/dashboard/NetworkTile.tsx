@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSnapshotValue } from '../../../app/readings/useSnapshotValue';
 import { Icon } from '../../components/Icon';
+import { useControlScale } from '../../components/useControlScale';
 import { formatReading, toNetworkRate } from '../../format';
+import { typography } from '../../theme';
 import { NO_READING } from '../readings/readingLabels';
 import { ReadingValue } from '../readings/ReadingValue';
 import { Tile, TileCaption, type TileProps } from './Tile';
@@ -13,6 +15,7 @@ import { Tile, TileCaption, type TileProps } from './Tile';
 export function NetworkTile({ machineId }: TileProps) {
   const downKbps = useSnapshotValue(machineId, ({ netDownKbps }) => netDownKbps) ?? null;
   const upKbps = useSnapshotValue(machineId, ({ netUpKbps }) => netUpKbps) ?? null;
+  const fontScale = useControlScale();
   const downText = formatReading(downKbps, toNetworkRate);
   const upText = formatReading(upKbps, toNetworkRate);
 
@@ -25,7 +28,9 @@ export function NetworkTile({ machineId }: TileProps) {
       detail={{ machineId, topic: 'network' }}
     >
       <View style={styles.download}>
-        <Icon icon={ArrowDown} size={17} />
+        <View style={[styles.arrow, { height: typography.reading.lineHeight * fontScale }]}>
+          <Icon icon={ArrowDown} size={17} />
+        </View>
         <View style={styles.value}>
           <ReadingValue quantity={downKbps === null ? null : toNetworkRate(downKbps)} />
         </View>
@@ -36,6 +41,8 @@ export function NetworkTile({ machineId }: TileProps) {
 }
 
 const styles = StyleSheet.create({
-  download: { flexDirection: 'row', alignItems: 'center', marginLeft: -3 },
+  download: { flexDirection: 'row', marginLeft: -3 },
+  // As high as the figure, so that it stays beside it when the unit wraps.
+  arrow: { justifyContent: 'center' },
   value: { flex: 1 },
 });

@@ -33,7 +33,7 @@ export function ExampleRow({ example, machineId, machineName }: Props) {
       <IconTile icon={getExampleIcon(example)} color={EXAMPLE_CATEGORIES[example.category].color} />
       <View style={styles.texts}>
         <Text weight="semibold">{example.name}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text variant="caption" color="textMuted">
           {example.description}
         </Text>
         {installText && (

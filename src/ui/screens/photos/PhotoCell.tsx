@@ -27,7 +27,7 @@ export function PhotoCell({ photo, now, onPress }: Props) {
         <PhotoImage key={photo.id} photo={photo} contentFit="cover" />
       </View>
       <View style={styles.texts}>
-        <Text variant="caption" weight="semibold" numberOfLines={1} tabular>
+        <Text variant="caption" weight="semibold" tabular>
           {takenAt}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -47,7 +47,7 @@ export function AppBars({ apps, color }: { apps: AppBar[]; color: ColorName }) {
 const styles = StyleSheet.create({
   list: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { width: '40%' },
+  name: { width: '46%' },
   bar: { flex: 1 },
   amount: { minWidth: '21%' },
 });

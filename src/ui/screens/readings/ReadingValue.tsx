@@ -26,5 +26,12 @@ export function ReadingValue({ quantity, variant = 'reading' }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  row: {
+    // Takes a tile's spare height, so that the meters of two tiles are level when one unit wraps.
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 3,
+  },
 });

@@ -8,7 +8,7 @@ export interface Stat {
   value: string;
 }
 
-/** Labelled figures in columns of equal width. */
+/** Labelled figures in columns, which wrap whole when they do not fit in one row. */
 export function StatRow({ stats, align }: { stats: Stat[]; align?: 'center' }) {
   return (
     <View style={styles.row}>
@@ -27,6 +27,6 @@ export function StatRow({ stats, align }: { stats: Stat[]; align?: 'center' }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
-  stat: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  stat: { flexGrow: 1, minWidth: '28%' },
 });

@@ -13,6 +13,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { formatClock, formatDay, joinDetails } from '../../format';
 import { colors, space } from '../../theme';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import {
   describeMissedCause,
   describeRunResult,
@@ -39,6 +40,7 @@ export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props)
   const user = useUser();
   const now = useRunClock(run);
   const is24Hour = useIs24Hour();
+  const isNarrow = useIsNarrow('listRow');
   const { color, icon } = describeRunStatus(run);
   const result = describeRunResult(run);
   const details = joinDetails(describeMissedCause(run), describeRunSource(run, user?.id));
@@ -59,10 +61,10 @@ export const HistoryRow = memo(function HistoryRow({ run, isFirstOfDay }: Props)
         onPress={openRun}
         style={styles.card}
       >
-        <IconTile tinted icon={icon} color={color} size={36} />
+        {!isNarrow && <IconTile tinted icon={icon} color={color} size={36} />}
         <View style={styles.texts}>
           <View style={styles.line}>
-            <Text weight="semibold" numberOfLines={1} style={styles.leading}>
+            <Text weight="semibold" numberOfLines={2} style={styles.leading}>
               {run.scriptName}
             </Text>
             <Text variant="caption" color="textMuted" tabular>

@@ -32,7 +32,7 @@ interface Props {
 export const ScriptCard = memo(function ScriptCard({ script, onOpen }: Props) {
   const { id, machineId, name, enabled, trigger, lastRun } = script;
   const runScript = useRunScript();
-  const isNarrow = useIsNarrow('scriptCard');
+  const isNarrow = useIsNarrow('listRow');
   const isFavorite = useIsFavorite({ kind: 'script', machineId, scriptId: id });
   const details = joinDetails(
     SCRIPT_KINDS[script.kind].label,

@@ -46,7 +46,7 @@ export function ShareCard({ share, now, onEdit }: Props) {
         <View style={styles.row}>
           <IconTile icon={code === null ? User : Ticket} />
           <View style={styles.grow}>
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={2}>
               {title}
             </Text>
             <Text variant="caption" color="textMuted">
