@@ -25,8 +25,8 @@ export function useExampleInstall(machineId: string, exampleId: string) {
     try {
       await requestInstall(session, machineId, exampleId);
     } catch (error) {
-      setIsRefusedAsTooOld(hasErrorCode(error, 'agent_too_old'));
-      showToast(getErrorMessage(error), 'error');
+      if (hasErrorCode(error, 'agent_too_old')) setIsRefusedAsTooOld(true);
+      else showToast(getErrorMessage(error), 'error');
     }
   }
 

@@ -51,7 +51,7 @@ export function MachineMenu({ machine, isOnline, onRename, onRemove, onClose }: 
       title={machine.name}
       subtitle={
         isOwner
-          ? `${machine.osName} · agent ${machine.agentVersion}`
+          ? `${machine.osName} · Hostdeck ${machine.agentVersion}`
           : `Shared by ${machine.ownerName}`
       }
       onClose={onClose}

@@ -37,7 +37,7 @@ function describeMachineClock(
   const { timeOfDay } = readWallClock(new Date(scheduledFor), timeZone);
   const machineClock = formatTimeOfDay(timeOfDay, is24Hour);
   if (machineClock === formatClock(scheduledFor, is24Hour)) return null;
-  return `Your time; due at ${machineClock} on the computer.`;
+  return `Shown in your time. It was due at ${machineClock} on the computer.`;
 }
 
 export function RunSummaryCard({ run, machineName }: { run: Run; machineName: string }) {
