@@ -17,10 +17,14 @@ const MIN_LABEL_SPACING = 36;
 const MIN_CENTERED_X = 14;
 
 export function TimeAxis({ ticks, scale }: Props) {
-  const visibleTicks = dropOverlapping(ticks, scale, MIN_LABEL_SPACING * useControlScale());
-  return visibleTicks.map(({ time, label }) => {
+  const spacing = MIN_LABEL_SPACING * useControlScale();
+  const visibleTicks = dropOverlapping(ticks, scale, spacing);
+  return visibleTicks.map(({ time, label }, index) => {
     const x = scale.toX(time);
     const isCentered = x >= MIN_CENTERED_X;
+    // A label at the edge extends its full width toward the centered label on its right.
+    const rightTick = visibleTicks[index - 1];
+    if (!isCentered && rightTick && scale.toX(rightTick.time) < 1.5 * spacing) return null;
     return (
       <View key={time} style={[styles.label, { left: isCentered ? x - LABEL_WIDTH / 2 : 0 }]}>
         <Text

@@ -27,6 +27,6 @@ export function StatRow({ stats, align }: { stats: Stat[]; align?: 'center' }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, rowGap: space.sm },
   stat: { flexGrow: 1, minWidth: '28%' },
 });
