@@ -45,6 +45,25 @@ test('the Network detail shows down, up and ping after a speed test', async ({
   await expect(page.getByLabel('Ping: 14.2 ms')).toBeVisible();
 });
 
+test('the footer does not cover a sheet that replaced another', async ({
+  page,
+  owner,
+  pairMac,
+}) => {
+  await pairMac();
+  await signIn(page, owner);
+  await openMachine(page, 'Studio');
+  await getButton(page, 'Stress test').click();
+
+  await getButton(page, 'Start stress test').click();
+
+  await expect(async () => {
+    const lastLineBox = await page.getByText(/^Runs all cores at 100%/).boundingBox();
+    const buttonBox = await getButton(page, 'Stop').boundingBox();
+    expect(lastLineBox?.y).toBeLessThan(buttonBox?.y ?? 0);
+  }).toPass({ timeout: 20_000 });
+});
+
 test('a running test is shown on return to the machine', async ({ page, owner, pairMac }) => {
   await pairMac();
   await signIn(page, owner);
