@@ -1,5 +1,6 @@
 import { mock } from 'node:test';
 
+import { systemClock } from '../dev/agent/Clock';
 import { listTests } from '../src/api/generated';
 import { getButton, openMachine, signIn } from './support/appActions';
 import { expect, test } from './support/fixtures';
@@ -13,7 +14,7 @@ test('a stress test that is stopped after 10 s reports 10 s', async ({ page, own
   await getButton(page, 'Stress test').click();
   // The simulated agent reads this clock, so the duration does not depend on the browser's speed.
   let agentTimeMs = Date.now();
-  mock.method(Date, 'now', () => agentTimeMs);
+  mock.method(systemClock, 'now', () => new Date(agentTimeMs));
   await getButton(page, 'Start stress test').click();
   await page.getByRole('progressbar', { name: 'All cores at 100%' }).waitFor();
   agentTimeMs += 10_000;
